@@ -1,0 +1,65 @@
+import { sumBy } from './arithmetic';
+import type { ComposedRow, Composition } from './composition';
+import { GRADE_PROPERTIES, SOLVENT_PROPERTIES } from './vocabulary';
+
+export interface BatchLine {
+  row: ComposedRow;
+  grams: number;
+  drops: number;
+}
+
+export interface Batch {
+  /** In the order of the formula's rows. */
+  lines: BatchLine[];
+  concentrateGrams: number;
+  carrierGrams: number;
+  totalGrams: number;
+  /** Concentrate in the finished product, % by weight. */
+  concentratePercent: number;
+  /** Neat materials in the finished product, % by weight. */
+  aromaticsPercent: number;
+}
+
+/** Scales a formula to its bottle or finished mass. All figures are unrounded. */
+export function calculateBatch(composition: Composition): Batch {
+  const { concentrateGrams, carrierGrams } = calculateBatchMasses(composition);
+  const relativeMass = sumBy(composition.rows, (row) => row.item.parts * row.massPerPart);
+  const scale = relativeMass > 0 ? concentrateGrams / relativeMass : 0;
+  const lines = composition.rows.map((row) => {
+    const grams = scale * row.item.parts * row.massPerPart;
+    return { row, grams, drops: (grams * 1000) / row.dropMassMg };
+  });
+  const totalGrams = concentrateGrams + carrierGrams;
+  const concentratePercent = (concentrateGrams / totalGrams) * 100;
+  const aromaticsFraction = sumBy(composition.neatMaterials, (neat) => neat.massFraction);
+  const aromaticsPercent = concentratePercent * aromaticsFraction;
+  return {
+    lines,
+    concentrateGrams,
+    carrierGrams,
+    totalGrams,
+    concentratePercent,
+    aromaticsPercent,
+  };
+}
+
+function calculateBatchMasses({
+  formula,
+  specificGravity,
+}: Composition): Pick<Batch, 'concentrateGrams' | 'carrierGrams'> {
+  if (formula.batchMode === 'mass') {
+    const concentrateGrams = formula.batchGrams * (formula.strengthPercent / 100);
+    return { concentrateGrams, carrierGrams: formula.batchGrams - concentrateGrams };
+  }
+  const concentrateMl = formula.bottleMl * (GRADE_PROPERTIES[formula.grade].volumePercent / 100);
+  const carrierMl = formula.bottleMl - concentrateMl;
+  return {
+    concentrateGrams: concentrateMl * specificGravity,
+    carrierGrams: carrierMl * SOLVENT_PROPERTIES[formula.carrier].specificGravity,
+  };
+}
+
+/** A neat solid or paste is weighed, never dropped. */
+export function canMeasureInDrops({ item, material }: ComposedRow): boolean {
+  return !material || material.physicalState === 'liquid' || item.dilutionPercent < 100;
+}

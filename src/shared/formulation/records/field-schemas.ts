@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+// Schema messages are shown beside form fields and in refusals, so they use the user's words.
+
+export function createRangeSchema(minimum: number, maximum: number): z.ZodNumber {
+  const error = `Enter a number from ${minimum} to ${maximum}`;
+  return z.number({ error }).min(minimum, { error }).max(maximum, { error });
+}
+
+export function createIntegerSchema(minimum: number, maximum: number): z.ZodNumber {
+  return createRangeSchema(minimum, maximum).int({ error: 'Enter a whole number' });
+}
+
+export function createTextSchema(maxLength: number): z.ZodString {
+  return z.string().max(maxLength, { error: `Use at most ${maxLength} characters` });
+}
+
+export function createNameSchema(maxLength: number): z.ZodString {
+  return createTextSchema(maxLength).regex(/\S/, { error: 'Enter a name' });
+}
+
+export const NOTES_MAX_LENGTH = 2000;
+
+export const idSchema = z.string().min(1).max(200);
+export const timestampSchema = z.iso.datetime({ offset: true });
+export const dilutionPercentSchema = createRangeSchema(0.001, 100);

@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import { SIZE_LIMITS } from '../size-limits';
+import { SOLVENTS, TIERS, type Solvent, type Tier } from '../vocabulary';
+import { createRangeSchema, dilutionPercentSchema, idSchema } from './field-schemas';
+
+interface ItemFields {
+  id: string;
+  formulaId: string;
+  parts: number;
+  locked: boolean;
+  dilutionPercent: number;
+  diluent: Solvent;
+}
+
+/** What a row pours. Narrow it with `'materialId' in item`. */
+export type ItemSource =
+  { materialId: string; tier: Tier } | { accordFormulaId: string } | { solvent: Solvent };
+
+export type FormulaItem = ItemFields & ItemSource;
+
+export const partsSchema = createRangeSchema(0, SIZE_LIMITS.partsPerRow);
+
+export const formulaItemSchema = z
+  .object({
+    id: idSchema,
+    formulaId: idSchema,
+    parts: partsSchema,
+    locked: z.boolean(),
+    dilutionPercent: dilutionPercentSchema.default(100),
+    diluent: z.enum(SOLVENTS).default('Alcohol96'),
+    materialId: idSchema.nullish(),
+    tier: z.enum(TIERS).nullish(),
+    accordFormulaId: idSchema.nullish(),
+    solvent: z.enum(SOLVENTS).nullish(),
+  })
+  .transform((input, context): FormulaItem => {
+    const { materialId, tier, accordFormulaId, solvent, ...fields } = input;
+    if (materialId && tier && !accordFormulaId && !solvent) return { ...fields, materialId, tier };
+    if (accordFormulaId && !materialId && !solvent) return { ...fields, accordFormulaId };
+    if (solvent && !materialId && !accordFormulaId) return { ...fields, solvent };
+    context.addIssue('A row needs exactly one of: a material with its tier, an accord, a solvent');
+    return z.NEVER;
+  });
+
+/** Creates a neat, unlocked row of 1 part. */
+export function createItem(id: string, formulaId: string, source: ItemSource): FormulaItem {
+  return {
+    id,
+    formulaId,
+    parts: 1,
+    locked: false,
+    dilutionPercent: 100,
+    diluent: 'Alcohol96',
+    ...source,
+  };
+}
