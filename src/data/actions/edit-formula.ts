@@ -1,0 +1,42 @@
+import { composeFormula } from '@/shared/formulation/compose-formula';
+import type { Catalog, Composition } from '@/shared/formulation/composition';
+import type { Formula } from '@/shared/formulation/records/formula';
+import { commitChange } from '../workspace/commit-change';
+import { createCatalog, requireFormula } from '../workspace/load-composition';
+import type { EditHistory, Workspace } from '../workspace/workspace';
+import { writeFormula } from '../workspace/write-formula';
+
+const MAX_UNDO_STEP_COUNT = 100;
+
+/**
+ * Saves the formula that `edit` returns as one undo step. Consecutive edits with the same
+ * `mergeKey`, such as the keystrokes of one visit to a field, share a step.
+ */
+export function editFormula(
+  workspace: Workspace,
+  formulaId: string,
+  edit: (composition: Composition, catalog: Catalog) => Formula,
+  mergeKey?: string,
+): void {
+  commitChange(workspace, (state) => {
+    const previous = requireFormula(state, formulaId);
+    const catalog = createCatalog(state);
+    const edited = edit(composeFormula(previous, catalog), catalog);
+    if (JSON.stringify(edited) === JSON.stringify(previous)) return {};
+
+    const updatedAt = workspace.services.getCurrentTime().toISOString();
+    writeFormula(state, { ...edited, updatedAt }, previous);
+    const history = recordEdit(state.historyByFormulaId.get(formulaId), previous, mergeKey);
+    return { historyByFormulaId: new Map(state.historyByFormulaId).set(formulaId, history) };
+  });
+}
+
+function recordEdit(
+  history: EditHistory | undefined,
+  previous: Formula,
+  mergeKey: string | undefined,
+): EditHistory {
+  if (history && mergeKey !== undefined && history.mergeKey === mergeKey) return history;
+  const undoStack = [...(history?.undoStack ?? []), previous].slice(-MAX_UNDO_STEP_COUNT);
+  return { undoStack, redoStack: [], mergeKey };
+}

@@ -1,0 +1,22 @@
+import type { Database } from '@/shared/database-driver';
+
+/** Runs `write` in one transaction, which is rolled back if anything throws. */
+export function runTransaction<Result>(database: Database, write: () => Result): Result {
+  database.execute('BEGIN IMMEDIATE');
+  try {
+    const result = write();
+    database.execute('COMMIT');
+    return result;
+  } catch (error) {
+    rollBackTransaction(database);
+    throw error;
+  }
+}
+
+function rollBackTransaction(database: Database): void {
+  try {
+    database.execute('ROLLBACK');
+  } catch {
+    // SQLite has already rolled back after a full disk or an I/O error; the first error is the cause.
+  }
+}

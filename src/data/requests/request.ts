@@ -1,0 +1,20 @@
+import type { ItemSource } from '@/shared/formulation/records/formula-item';
+import type { PickedFile } from '@/shared/services';
+
+export interface PickerRequest {
+  kind: 'picker';
+  title: string;
+  allowsMultiple: boolean;
+  /** Set when picking rows for a formula: adds the Accords and Solvents tabs, and suggestions. */
+  formulaId?: string;
+  /** Returns false when the choice was refused, which keeps the picker open. */
+  onPick(sources: ItemSource[]): boolean;
+}
+
+export interface BackupImportRequest {
+  kind: 'backupImport';
+  file: PickedFile;
+}
+
+/** What one route hands to another when it does not fit in a URL. */
+export type RouteRequest = PickerRequest | BackupImportRequest;
