@@ -1,0 +1,19 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useAppFonts } from '../theme/use-app-fonts';
+import { ToastProvider } from './toast-context';
+
+/** Renders nothing until the fonts are ready; the splash screen is still up. */
+export function UiProvider({ children }: { children: ReactNode }): ReactElement | null {
+  if (!useAppFonts()) return null;
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <StatusBar style="auto" />
+        <ToastProvider>{children}</ToastProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

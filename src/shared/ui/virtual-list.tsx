@@ -1,0 +1,26 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../theme/tokens';
+import { ScreenScrollView } from './screen';
+
+const KEEP_SCROLL_OFFSET = { disabled: true };
+
+/** A recycled list with the screen's margins, for `<Screen isScrollable={false}>`. */
+export function VirtualList<Item>(
+  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
+): ReactElement {
+  return (
+    <FlashList
+      renderScrollComponent={ScreenScrollView}
+      contentContainerStyle={styles.content}
+      // The default anchors the first visible item, which hides an item inserted above it.
+      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.xl },
+});
