@@ -1,6 +1,8 @@
 import { format, subDays, subHours } from 'date-fns';
+import type { BatchRecord } from '@/shared/formulation/records/batch-record';
 import type { Formula } from '@/shared/formulation/records/formula';
 import type { FormulaItem } from '@/shared/formulation/records/formula-item';
+import { buildBatchRecord } from './build-batch-record';
 import {
   buildEvaluation,
   buildFormula,
@@ -153,6 +155,25 @@ const FORMULAS: Formula[] = [
   buildFormula('blank', [], { name: 'Winter idea' }),
 ];
 
+/** `fig-3-batch` is finished, with its clove over-poured; `iris-batch` is in progress. */
+function createBatchRecords(now: Date): BatchRecord[] {
+  const catalog = { materials: MATERIALS, formulas: FORMULAS };
+  return FORMULAS.flatMap((formula) => {
+    if (formula.id === 'iris') return buildBatchRecord(formula, { ...catalog, pouredLineCount: 3 });
+    if (formula.id !== 'fig-3') return [];
+    const record = buildBatchRecord(formula, {
+      ...catalog,
+      finishedAt: subDays(now, 3).toISOString(),
+      deductions: [{ materialId: 'bergamot-fcf', grams: 1.348 }],
+    });
+    record.steps.push(
+      { type: 'pour', lineIndex: 3, pouredGrams: 0.71 },
+      { type: 'keep', lineIndex: 3 },
+    );
+    return record;
+  });
+}
+
 export function createSampleWorkspace(now: Date): WorkspaceRecords {
   const formatDaysAgo = (dayCount: number): string => format(subDays(now, dayCount), 'yyyy-MM-dd');
   return {
@@ -177,6 +198,7 @@ export function createSampleWorkspace(now: Date): WorkspaceRecords {
         radar: { freshness: 9, sweetness: 5, warmth: 3, intensity: 5, longevity: 4 },
       }),
     ],
+    batchRecords: createBatchRecords(now),
     inventory: [
       buildInventoryEntry('bergamot-fcf', {
         price: { amount: 19, grams: 50 },

@@ -1,10 +1,12 @@
 import { runTransaction } from '@/data/database/transaction';
+import { upsertBatchRecord } from '@/data/repositories/batch-record-repository';
 import { upsertEvaluation } from '@/data/repositories/evaluation-repository';
 import { upsertFormula } from '@/data/repositories/formula-repository';
 import { upsertInventoryEntry } from '@/data/repositories/inventory-repository';
 import { upsertMaceration } from '@/data/repositories/maceration-repository';
 import { upsertMaterial } from '@/data/repositories/material-repository';
 import type { Database } from '@/shared/database-driver';
+import type { BatchRecord } from '@/shared/formulation/records/batch-record';
 import type { Evaluation } from '@/shared/formulation/records/evaluation';
 import type { Formula } from '@/shared/formulation/records/formula';
 import type { InventoryEntry } from '@/shared/formulation/records/inventory-entry';
@@ -17,6 +19,7 @@ export interface WorkspaceRecords {
   inventory?: InventoryEntry[];
   evaluations?: Evaluation[];
   macerations?: Maceration[];
+  batchRecords?: BatchRecord[];
 }
 
 export function insertRecords(database: Database, records: WorkspaceRecords): void {
@@ -26,5 +29,6 @@ export function insertRecords(database: Database, records: WorkspaceRecords): vo
     records.inventory?.forEach((entry) => upsertInventoryEntry(database, entry));
     records.evaluations?.forEach((evaluation) => upsertEvaluation(database, evaluation));
     records.macerations?.forEach((maceration) => upsertMaceration(database, maceration));
+    records.batchRecords?.forEach((record) => upsertBatchRecord(database, record));
   });
 }
