@@ -1,4 +1,5 @@
 import type { ItemSource } from '@/shared/formulation/records/formula-item';
+import type { Material } from '@/shared/formulation/records/material';
 import type { PickedFile } from '@/shared/services';
 
 export interface PickerRequest {
@@ -7,8 +8,15 @@ export interface PickerRequest {
   allowsMultiple: boolean;
   /** Set when picking rows for a formula: adds the Accords and Solvents tabs, and suggestions. */
   formulaId?: string;
+  initialQuery?: string;
   /** Returns false when the choice was refused, which keeps the picker open. */
   onPick(sources: ItemSource[]): boolean;
+}
+
+interface NewMaterialRequest {
+  kind: 'newMaterial';
+  name: string;
+  onCreate(material: Material): void;
 }
 
 export interface BackupImportRequest {
@@ -17,4 +25,4 @@ export interface BackupImportRequest {
 }
 
 /** What one route hands to another when it does not fit in a URL. */
-export type RouteRequest = PickerRequest | BackupImportRequest;
+export type RouteRequest = PickerRequest | NewMaterialRequest | BackupImportRequest;

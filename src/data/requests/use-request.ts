@@ -3,7 +3,11 @@ import { useEffect, useState } from 'react';
 import { useWorkspace } from '../workspace/workspace-context';
 import type { RouteRequest } from './request';
 
-const PATHNAME_BY_KIND = { picker: '/picker', backupImport: '/backup-import' } as const;
+const PATHNAME_BY_KIND = {
+  picker: '/picker',
+  newMaterial: '/materials/new',
+  backupImport: '/backup-import',
+} as const;
 
 /** Returns the function that stores a request and opens the route that serves it. */
 export function useOpenRequest(): (request: RouteRequest) => void {

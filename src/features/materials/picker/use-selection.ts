@@ -1,0 +1,54 @@
+import { useRef, useState } from 'react';
+import type { PickerRequest } from '@/data/requests/request';
+import type { FormulaItem, ItemSource } from '@/shared/formulation/records/formula-item';
+import type { Material } from '@/shared/formulation/records/material';
+import { goBack } from '@/shared/ui/go-back';
+import type { RowState } from '../list/catalog-row';
+
+export interface Selection {
+  /** In the order of selection. */
+  sources: ItemSource[];
+  getRowState(source: ItemSource): RowState;
+  confirm(): void;
+}
+
+export function getMaterialSource({ id, defaultTier }: Material): ItemSource {
+  return { materialId: id, tier: defaultTier };
+}
+
+function getSourceKey(source: ItemSource): string {
+  if ('materialId' in source) return `material:${source.materialId}`;
+  return 'solvent' in source ? `solvent:${source.solvent}` : `accord:${source.accordFormulaId}`;
+}
+
+/** A press toggles a row of a multiple choice, and answers a single choice at once. */
+export function useSelection(request: PickerRequest, items: readonly FormulaItem[]): Selection {
+  const [sources, setSources] = useState<ItemSource[]>([]);
+  // The picker still takes presses while it slides away; a second one must not add the rows again.
+  const isAnsweredRef = useRef(false);
+  const selectedKeys = new Set(sources.map(getSourceKey));
+  const formulaKeys = new Set(items.map(getSourceKey));
+
+  function answer(pickedSources: ItemSource[]): void {
+    if (isAnsweredRef.current || !request.onPick(pickedSources)) return;
+    isAnsweredRef.current = true;
+    goBack();
+  }
+
+  function toggle(source: ItemSource): void {
+    setSources((current) => {
+      const others = current.filter((other) => getSourceKey(other) !== getSourceKey(source));
+      return others.length < current.length ? others : [...current, source];
+    });
+  }
+
+  return {
+    sources,
+    getRowState: (source) => ({
+      isSelected: request.allowsMultiple ? selectedKeys.has(getSourceKey(source)) : undefined,
+      isInFormula: formulaKeys.has(getSourceKey(source)),
+      onPress: () => (request.allowsMultiple ? toggle(source) : answer([source])),
+    }),
+    confirm: () => answer(sources),
+  };
+}
