@@ -1,0 +1,21 @@
+import { calculateDilutedSpecificGravity } from './compose-row';
+import type { ComposedRow } from './composition';
+import type { FormulaItem } from './records/formula-item';
+import { toStoredParts } from './stored-parts';
+import type { PartsBasis } from './vocabulary';
+
+export type Dilution = Pick<FormulaItem, 'dilutionPercent' | 'diluent'>;
+
+/** Returns the parts of a stock at `dilution` that hold the same neat mass as `row`. */
+export function calculateEquivalentParts(
+  row: ComposedRow,
+  dilution: Dilution,
+  partsBasis: PartsBasis,
+): number {
+  const neatMass = row.item.parts * row.massPerPart * row.item.dilutionPercent;
+  const massPerPart =
+    partsBasis === 'volume'
+      ? calculateDilutedSpecificGravity(row.undilutedSpecificGravity, dilution)
+      : 1;
+  return toStoredParts(neatMass / (massPerPart * dilution.dilutionPercent));
+}
