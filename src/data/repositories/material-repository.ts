@@ -9,3 +9,9 @@ export function selectCustomMaterials(database: Database): Material[] {
 export function upsertMaterial(database: Database, material: Material): void {
   database.run('REPLACE INTO materials VALUES (?, ?)', [material.id, JSON.stringify(material)]);
 }
+
+/** Deletes the material with its inventory entry, which has no foreign key to cascade from. */
+export function deleteMaterialRecords(database: Database, materialId: string): void {
+  database.run('DELETE FROM materials WHERE id = ?', [materialId]);
+  database.run('DELETE FROM inventory WHERE material_id = ?', [materialId]);
+}

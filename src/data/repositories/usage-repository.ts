@@ -57,3 +57,8 @@ export function replaceUsages(database: Database, { id, items }: Formula): void 
     database.run(`INSERT OR IGNORE INTO ${table} SELECT ?, value FROM json_each(?)`, parameters);
   }
 }
+
+export function selectMaterialUsageCount(database: Database, materialId: string): number {
+  const sql = 'SELECT count(*) AS usageCount FROM material_usages WHERE material_id = ?';
+  return database.getFirst<{ usageCount: number }>(sql, [materialId])?.usageCount ?? 0;
+}

@@ -64,7 +64,12 @@ function Picker({ request }: { request: PickerRequest }): ReactElement {
           />
           <ListControls>
             {composition && (
-              <SegmentedControl label="Show" options={TAB_OPTIONS} value={tab} onChange={setTab} />
+              <SegmentedControl
+                label="Show"
+                options={TAB_OPTIONS}
+                value={tab}
+                onChange={(value) => setTab(value)}
+              />
             )}
             {tab !== 'Solvents' && (
               <SearchField
