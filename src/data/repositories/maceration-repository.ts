@@ -13,3 +13,7 @@ export function upsertMaceration(database: Database, maceration: Maceration): vo
     JSON.stringify(maceration),
   ]);
 }
+
+export function deleteMaceration(database: Database, formulaId: string): void {
+  database.run('DELETE FROM macerations WHERE formula_id = ?', [formulaId]);
+}
