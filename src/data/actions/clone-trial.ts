@@ -13,6 +13,16 @@ export function copyFormula({ services }: Workspace, source: Formula): Formula {
   return { ...source, id, items, createdAt, updatedAt: createdAt };
 }
 
+/** Returns an unsaved copy of `source` that is its child and its family's next trial. */
+export function createNextTrial(workspace: Workspace, source: Formula): Formula {
+  const { database } = workspace.store.getState();
+  return {
+    ...copyFormula(workspace, source),
+    parentId: source.id,
+    trialNumber: selectNextTrialNumber(database, source.rootId),
+  };
+}
+
 /** Saves the family's next trial from the formula, after `edit` if given, and returns it. */
 export function cloneTrial(
   workspace: Workspace,
@@ -20,12 +30,7 @@ export function cloneTrial(
   edit: (source: Formula) => Formula = (source) => source,
 ): Formula {
   const state = workspace.store.getState();
-  const source = requireFormula(state, formulaId);
-  const trial: Formula = {
-    ...copyFormula(workspace, edit(source)),
-    parentId: source.id,
-    trialNumber: selectNextTrialNumber(state.database, source.rootId),
-  };
+  const trial = createNextTrial(workspace, edit(requireFormula(state, formulaId)));
   commitChange(workspace, () => writeFormula(state, trial));
   return trial;
 }

@@ -19,8 +19,7 @@ const nameSchema = createNameSchema(MATERIAL_NAME_MAX_LENGTH);
 // A sum of fractions can exceed 1 by its binary error.
 const massFractionSchema = createRangeSchema(0, 1.000001);
 const lineIndexSchema = z.int().min(0);
-
-export const pouredGramsSchema = createRangeSchema(0, MAX_GRAMS);
+const pouredGramsSchema = createRangeSchema(0, MAX_GRAMS);
 
 const weighingLineSchema = z.object({
   name: nameSchema,

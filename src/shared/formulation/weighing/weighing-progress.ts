@@ -27,8 +27,8 @@ export interface LineProgress extends LineState {
 export interface WeighingProgress {
   scaleFactor: number;
   lines: LineProgress[];
-  /** `undefined` once every line is done. */
-  nextLine: LineProgress | undefined;
+  /** The lines that are not done, in the order in which they are offered. */
+  queue: LineProgress[];
   /** The scale's reading. */
   pouredGrams: number;
   /** What the batch will fill once every remainder has been added. */
@@ -64,7 +64,7 @@ export function calculateProgress({
   return {
     scaleFactor,
     lines: lineProgress,
-    nextLine: findNextLine(lineProgress, steps.at(-1)),
+    queue: createQueue(lineProgress, steps.at(-1)),
     pouredGrams: sumBy(lineProgress, (progress) => progress.pouredGrams),
     finalVolumeMl: sumBy(
       lineProgress,
@@ -98,14 +98,13 @@ function compareWithTarget(state: LineState, scaleFactor: number): LineProgress 
   };
 }
 
-function findNextLine(
-  lines: LineProgress[],
-  lastStep: WeighingStep | undefined,
-): LineProgress | undefined {
-  const lastPouredLine = lastStep?.type === 'pour' ? lines[lastStep.lineIndex] : undefined;
-  if (lastPouredLine?.isDone === false) return lastPouredLine;
-  const queue = lines.filter((line) => !line.isDone).sort((a, b) => a.queueOrder - b.queueOrder);
-  return queue.find(({ line }) => line.source !== null) ?? queue[0];
+/** A line that was just poured off target comes first, and the carrier last. */
+function createQueue(lines: LineProgress[], lastStep: WeighingStep | undefined): LineProgress[] {
+  const getOrder = ({ line, lineIndex, queueOrder }: LineProgress): number => {
+    if (lastStep?.type === 'pour' && lastStep.lineIndex === lineIndex) return -1;
+    return line.source === null ? Infinity : queueOrder;
+  };
+  return lines.filter((line) => !line.isDone).sort((a, b) => getOrder(a) - getOrder(b));
 }
 
 /** Returns the step that adds `addedGrams`, by default all that is left, to the line. */
@@ -119,6 +118,11 @@ export function createPourStep(
 /** Positive when more than the target was poured; 0 when the scale could not tell them apart. */
 export function calculateDeviationGrams({ pouredGrams, targetGrams }: LineProgress): number {
   return pouredGrams > 0 ? roundHalfUp(pouredGrams - targetGrams, SCALE_DECIMALS) : -targetGrams;
+}
+
+/** Replays the record as if `step` came next. */
+export function previewStep(record: BatchRecord, step: WeighingStep): WeighingProgress {
+  return calculateProgress({ lines: record.lines, steps: [...record.steps, step] });
 }
 
 /** Judged at the 0.1 mL that is shown. A batch by mass has no bottle. */
