@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { NotFoundScreen } from '@/shared/ui/not-found-screen';
+import { FormulasScreen } from '@/features/formulas/formulas-screen';
 
-export default function NotFoundRoute(): ReactElement {
-  return <NotFoundScreen subject="Page" />;
+export default function FormulasRoute(): ReactElement {
+  return <FormulasScreen reminder={null} />;
 }

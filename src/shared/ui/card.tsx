@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
   card: { borderWidth: 1, borderRadius: RADIUS.card, overflow: 'hidden' },
   padded: { padding: SPACING.lg, gap: SPACING.md },
   divider: { height: 1 },
-  segment: { borderLeftWidth: 1, borderRightWidth: 1, borderBottomWidth: 1 },
+  segment: { overflow: 'hidden', borderLeftWidth: 1, borderRightWidth: 1, borderBottomWidth: 1 },
   firstSegment: {
     borderTopWidth: 1,
     borderTopLeftRadius: RADIUS.card,

@@ -9,7 +9,7 @@ interface SelectProps<Value> {
   title: string;
   options: readonly Option<Value>[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function SelectDialog<Value extends string | number>({

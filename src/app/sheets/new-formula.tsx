@@ -1,0 +1,1 @@
+export { NewFormulaSheet as default } from '@/features/formulas/new-formula-sheet';

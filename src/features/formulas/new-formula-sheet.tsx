@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { createFormula } from '@/data/actions/create-formula';
+import { selectPreference } from '@/data/repositories/preference-repository';
+import { useLiveQuery } from '@/data/workspace/use-query';
+import { useRunAction } from '@/data/workspace/use-run-action';
+import { validateInput } from '@/shared/format/validate-input';
+import { FORMULA_NAME_MAX_LENGTH, formulaHeaderSchema } from '@/shared/formulation/records/formula';
+import { Button } from '@/shared/ui/button';
+import { ListCard } from '@/shared/ui/card';
+import { PARTS_BASIS_OPTIONS } from '@/shared/ui/options';
+import { RadioRow } from '@/shared/ui/radio-row';
+import { Section } from '@/shared/ui/section';
+import { Sheet } from '@/shared/ui/sheet';
+import { TextField } from '@/shared/ui/text-field';
+
+export function NewFormulaSheet(): ReactElement {
+  const runAction = useRunAction();
+  const lastPartsBasis = useLiveQuery(({ database }) =>
+    selectPreference(database, 'lastPartsBasis'),
+  );
+  const [partsBasis, setPartsBasis] = useState(lastPartsBasis ?? 'volume');
+  const [name, setName] = useState('');
+  const [nameError, setNameError] = useState<string>();
+
+  function changeName(text: string): void {
+    setName(text);
+    setNameError(undefined);
+  }
+
+  function submitFormula(): void {
+    const validation = validateInput(formulaHeaderSchema.shape.name, name);
+    if (!validation.isValid) return setNameError(validation.message);
+    const result = runAction(createFormula, name, partsBasis);
+    if (result.isSaved) router.replace(`/formulas/${result.value}`);
+  }
+
+  return (
+    <Sheet title="New formula" footer={<Button label="Create formula" onPress={submitFormula} />}>
+      <TextField
+        label="Name"
+        value={name}
+        error={nameError}
+        onChangeText={changeName}
+        onSubmitEditing={submitFormula}
+        maxLength={FORMULA_NAME_MAX_LENGTH}
+        returnKeyType="done"
+        autoFocus
+      />
+      <Section title="Measure parts">
+        <ListCard>
+          {PARTS_BASIS_OPTIONS.map(({ value, label, detail }) => (
+            <RadioRow
+              key={value}
+              title={label}
+              subtitle={detail}
+              isSelected={value === partsBasis}
+              onPress={() => setPartsBasis(value)}
+            />
+          ))}
+        </ListCard>
+      </Section>
+    </Sheet>
+  );
+}

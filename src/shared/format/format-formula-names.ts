@@ -1,0 +1,18 @@
+import type { Formula } from '../formulation/records/formula';
+
+type NamedTrial = Pick<Formula, 'name' | 'trialNumber'>;
+
+const MAX_NAMED_COUNT = 5;
+
+/** “Fig”, or “Fig” (trial 2) after a family's first trial. */
+export function formatFormulaName({ name, trialNumber }: NamedTrial): string {
+  return trialNumber > 1 ? `“${name}” (trial ${trialNumber})` : `“${name}”`;
+}
+
+/** Names the first formulas in a sentence, and counts the rest. */
+export function formatFormulaNames(formulas: readonly NamedTrial[]): string {
+  const names = formulas.slice(0, MAX_NAMED_COUNT).map(formatFormulaName);
+  if (formulas.length > MAX_NAMED_COUNT) names.push(`${formulas.length - MAX_NAMED_COUNT} more`);
+  const lastName = names.pop() ?? '';
+  return names.length > 0 ? `${names.join(', ')} and ${lastName}` : lastName;
+}
