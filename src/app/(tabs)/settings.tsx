@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { NotFoundScreen } from '@/shared/ui/not-found-screen';
+import { SettingsScreen } from '@/features/settings/settings-screen';
 
-export default function NotFoundRoute(): ReactElement {
-  return <NotFoundScreen subject="Page" />;
+export default function SettingsRoute(): ReactElement {
+  return <SettingsScreen backupSection={null} />;
 }

@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react';
-import { NotFoundScreen } from '@/shared/ui/not-found-screen';
-
-export default function NotFoundRoute(): ReactElement {
-  return <NotFoundScreen subject="Page" />;
-}
+export { ToolkitScreen as default } from '@/features/toolkit/toolkit-screen';
