@@ -1,5 +1,6 @@
 import { sumBy } from './arithmetic';
 import type { ComposedRow, Composition } from './composition';
+import type { Formula } from './records/formula';
 import { GRADE_PROPERTIES, SOLVENT_PROPERTIES } from './vocabulary';
 
 export interface BatchLine {
@@ -46,7 +47,10 @@ export function calculateBatch(composition: Composition): Batch {
 function calculateBatchMasses({
   formula,
   specificGravity,
-}: Composition): Pick<Batch, 'concentrateGrams' | 'carrierGrams'> {
+}: Pick<Composition, 'formula' | 'specificGravity'>): Pick<
+  Batch,
+  'concentrateGrams' | 'carrierGrams'
+> {
   if (formula.batchMode === 'mass') {
     const concentrateGrams = formula.batchGrams * (formula.strengthPercent / 100);
     return { concentrateGrams, carrierGrams: formula.batchGrams - concentrateGrams };
@@ -57,6 +61,15 @@ function calculateBatchMasses({
     concentrateGrams: concentrateMl * specificGravity,
     carrierGrams: carrierMl * SOLVENT_PROPERTIES[formula.carrier].specificGravity,
   };
+}
+
+/** Returns the relative mass of finished product that one part of `row` makes, carrier included. */
+export function calculateProductMassPerPart(formula: Formula, row: ComposedRow): number {
+  const { concentrateGrams, carrierGrams } = calculateBatchMasses({
+    formula,
+    specificGravity: row.specificGravity,
+  });
+  return row.massPerPart * (1 + carrierGrams / concentrateGrams);
 }
 
 /** A neat solid or paste is weighed, never dropped. */
