@@ -2,12 +2,29 @@ import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 import type { DatabaseDriver } from '@/shared/database-driver';
 import { loadWorkspace } from '../workspaces/load-workspace';
 import { createSqlJsDriver } from './sql-js-driver';
+import { loadStoredFiles, measureStandIn, persistFiles, replaceStoredFiles } from './stored-files';
 
 export async function createPreviewDatabaseDriver(
   parameters: URLSearchParams,
 ): Promise<DatabaseDriver> {
+  const start = performance.now();
   const driver = createSqlJsDriver(await initSqlJs());
+  performance.measure('stand-in:load-sql-js', { start });
+
   const workspaceName = parameters.get('workspace');
-  if (workspaceName) loadWorkspace(driver, workspaceName);
-  return driver;
+  if (workspaceName) {
+    measureStandIn('generate-workspace', () => loadWorkspace(driver, workspaceName));
+    await replaceStoredFiles(driver);
+  } else {
+    await loadStoredFiles(driver);
+  }
+  removeUrlParameters(['workspace']);
+  return persistFiles(driver);
+}
+
+/** A reload then keeps the changes made since the parameters were applied. */
+function removeUrlParameters(names: string[]): void {
+  const url = new URL(location.href);
+  names.forEach((name) => url.searchParams.delete(name));
+  history.replaceState(history.state, '', url);
 }

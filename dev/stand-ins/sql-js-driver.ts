@@ -1,23 +1,79 @@
 import type { Database as SqlJsDatabase, SqlJsStatic } from 'sql.js';
 import type { Database, DatabaseDriver, SqlValue } from '@/shared/database-driver';
 
-/** A driver whose files are sql.js databases in memory, keyed by file name. */
-export function createSqlJsDriver(
-  sqlJs: SqlJsStatic,
-  files: Map<string, SqlJsDatabase> = new Map(),
-): DatabaseDriver {
+export interface SqlJsDriver extends DatabaseDriver {
+  /** Returns `undefined` for a missing file. Not to be called inside a transaction. */
+  readFile(fileName: string): Uint8Array | undefined;
+  writeFile(fileName: string, bytes: Uint8Array): void;
+}
+
+/** A driver whose files are in memory. All connections to one file share one sql.js handle. */
+export function createSqlJsDriver(sqlJs: SqlJsStatic): SqlJsDriver {
+  /** A file stays as bytes until its first statement. */
+  const files = new Map<string, SqlJsDatabase | Uint8Array>();
+
+  function requireFile(fileName: string): SqlJsDatabase | Uint8Array {
+    const file = files.get(fileName);
+    if (!file) throw new Error(`${fileName} does not exist`);
+    return file;
+  }
+
+  function getHandle(fileName: string): SqlJsDatabase {
+    const file = requireFile(fileName);
+    const handle = file instanceof sqlJs.Database ? file : new sqlJs.Database(file.slice());
+    files.set(fileName, handle);
+    return handle;
+  }
+
+  function readBytes(fileName: string): Uint8Array {
+    const file = requireFile(fileName);
+    if (!(file instanceof sqlJs.Database)) return file;
+    const bytes = file.export();
+    // export() reopens the database, which resets the connection's pragmas.
+    file.exec('PRAGMA foreign_keys = ON');
+    return bytes;
+  }
+
+  function deleteFile(fileName: string): void {
+    const file = requireFile(fileName);
+    if (file instanceof sqlJs.Database) file.close();
+    files.delete(fileName);
+  }
+
+  function writeFile(fileName: string, bytes: Uint8Array): void {
+    if (files.has(fileName)) deleteFile(fileName);
+    files.set(fileName, bytes);
+  }
+
   return {
     open(fileName) {
-      const file = files.get(fileName) ?? new sqlJs.Database();
-      files.set(fileName, file);
-      return connectDatabase(file);
+      if (!files.has(fileName)) files.set(fileName, new Uint8Array());
+      return createConnection(() => getHandle(fileName));
     },
+    copyDatabase: async (sourceFileName, destinationFileName) =>
+      writeFile(destinationFileName, readBytes(sourceFileName)),
+    listFiles: () => [...files.keys()],
+    renameFile(fileName, newFileName) {
+      if (files.has(newFileName)) throw new Error(`${newFileName} already exists`);
+      files.set(newFileName, requireFile(fileName));
+      files.delete(fileName);
+    },
+    deleteFile,
+    readFile: (fileName) => (files.has(fileName) ? readBytes(fileName) : undefined),
+    writeFile,
   };
 }
 
-function connectDatabase(file: SqlJsDatabase): Database {
+function createConnection(getHandle: () => SqlJsDatabase): Database {
+  let isClosed = false;
+
+  function requireHandle(): SqlJsDatabase {
+    if (isClosed) throw new Error('Access to closed resource');
+    return getHandle();
+  }
+
   function getAll<Row>(sql: string, parameters: SqlValue[] = []): Row[] {
-    const statement = file.prepare(sql, parameters);
+    const statement = requireHandle().prepare(sql, parameters);
     try {
       const rows: Row[] = [];
       while (statement.step()) rows.push(statement.getAsObject() as Row);
@@ -26,11 +82,15 @@ function connectDatabase(file: SqlJsDatabase): Database {
       statement.free();
     }
   }
+
   return {
-    execute: (sql) => void file.exec(sql),
+    execute: (sql) => void requireHandle().exec(sql),
     run: (sql, parameters) => void getAll(sql, parameters),
     getAll,
     getFirst: <Row>(sql: string, parameters?: SqlValue[]) => getAll<Row>(sql, parameters)[0],
-    close: () => undefined,
+    getAllAsync: async (sql) => getAll(sql),
+    close() {
+      isClosed = true;
+    },
   };
 }

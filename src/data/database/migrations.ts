@@ -90,5 +90,14 @@ export const MIGRATIONS: readonly string[] = [
     key TEXT PRIMARY KEY,
     record TEXT NOT NULL
   ) STRICT;
+
+  -- Also left out of a backup. Times are milliseconds since the epoch.
+  CREATE TABLE backup_status (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    changed_at INTEGER,
+    exported_at INTEGER,
+    reminder_started_at INTEGER
+  ) STRICT;
+  INSERT INTO backup_status (id) VALUES (1);
   `,
 ];

@@ -1,20 +1,42 @@
 import type { Database, DatabaseDriver } from '@/shared/database-driver';
 import { MIGRATIONS } from './migrations';
+import { NewerDatabaseError } from './storage-errors';
 import { runTransaction } from './transaction';
 
-const DATABASE_FILE_NAME = 'mouillette.db';
+export const DATABASE_FILE_NAME = 'mouillette.db';
 
-export function openDatabase(driver: DatabaseDriver): Database {
-  const database = driver.open(DATABASE_FILE_NAME);
+/** Opens `fileName` and migrates it, without a restore point. The app launches through `launchWorkspace`. */
+export function openDatabase(
+  driver: DatabaseDriver,
+  fileName = DATABASE_FILE_NAME,
+  migrations = MIGRATIONS,
+): Database {
+  const database = driver.open(fileName);
+  try {
+    prepareDatabase(database, migrations);
+    return database;
+  } catch (error) {
+    database.close();
+    throw error;
+  }
+}
+
+/** Returns 0 for an empty file. */
+export function selectSchemaVersion(database: Database): number {
+  return database.getFirst<{ user_version: number }>('PRAGMA user_version')?.user_version ?? 0;
+}
+
+function prepareDatabase(database: Database, migrations: readonly string[]): void {
+  const version = selectSchemaVersion(database);
+  if (version > migrations.length) {
+    throw new NewerDatabaseError(`user_version ${version} is above ${migrations.length}`);
+  }
   database.execute(
     'PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL',
   );
-  const version = database.getFirst<{ user_version: number }>('PRAGMA user_version')?.user_version;
-  if (version !== MIGRATIONS.length) {
-    runTransaction(database, () => {
-      for (const migration of MIGRATIONS.slice(version)) database.execute(migration);
-      database.execute(`PRAGMA user_version = ${MIGRATIONS.length}`);
-    });
-  }
-  return database;
+  if (version === migrations.length) return;
+  runTransaction(database, () => {
+    for (const migration of migrations.slice(version)) database.execute(migration);
+    database.execute(`PRAGMA user_version = ${migrations.length}`);
+  });
 }

@@ -13,6 +13,22 @@ export function runTransaction<Result>(database: Database, write: () => Result):
   }
 }
 
+/** As `runTransaction`. A write that starts meanwhile fails at its BEGIN and leaves this one intact. */
+export async function runAsyncTransaction<Result>(
+  database: Database,
+  write: () => Promise<Result>,
+): Promise<Result> {
+  database.execute('BEGIN IMMEDIATE');
+  try {
+    const result = await write();
+    database.execute('COMMIT');
+    return result;
+  } catch (error) {
+    rollBackTransaction(database);
+    throw error;
+  }
+}
+
 function rollBackTransaction(database: Database): void {
   try {
     database.execute('ROLLBACK');

@@ -1,4 +1,5 @@
 import { runTransaction } from '../database/transaction';
+import { recordChange } from '../repositories/backup-status-repository';
 import type { Workspace, WorkspaceState } from './workspace';
 
 /**
@@ -6,10 +7,13 @@ import type { Workspace, WorkspaceState } from './workspace';
  * returns. If anything throws, neither the database nor the store has changed.
  */
 export function commitChange(
-  { store }: Workspace,
+  { services, store }: Workspace,
   write: (state: WorkspaceState) => Partial<WorkspaceState> | void,
 ): void {
   const state = store.getState();
-  const changedFields = runTransaction(state.database, () => write(state));
+  const changedFields = runTransaction(state.database, () => {
+    recordChange(state.database, services.getCurrentTime());
+    return write(state);
+  });
   store.setState({ ...changedFields });
 }

@@ -23,11 +23,14 @@ export function useLiveQuery<Result>(query: (state: WorkspaceState) => Result): 
  */
 export function useFocusedQuery<Result>(query: (state: WorkspaceState) => Result): Result {
   const { store } = useWorkspace();
-  const [state, setState] = useState(store.getState);
+  const [focusedState, setFocusedState] = useState(store.getState);
+  const state = useStore(store, (current) =>
+    current.generation === focusedState.generation ? focusedState : current,
+  );
   useFocusEffect(
     useCallback(() => {
-      setState(store.getState());
-      return store.subscribe(setState);
+      setFocusedState(store.getState());
+      return store.subscribe(setFocusedState);
     }, [store]),
   );
   return useMemo(() => query(state), [query, state]);

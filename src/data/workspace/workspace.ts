@@ -5,6 +5,7 @@ import type { InventoryEntry } from '@/shared/formulation/records/inventory-entr
 import type { Material } from '@/shared/formulation/records/material';
 import { DEFAULT_TIER_TARGETS, type Settings } from '@/shared/formulation/records/settings';
 import type { Services } from '@/shared/services';
+import { createMutex, type Mutex } from '../database/mutex';
 import { BUILT_IN_MATERIALS } from '../reference/built-in-materials';
 import { selectInventory } from '../repositories/inventory-repository';
 import { selectCustomMaterials } from '../repositories/material-repository';
@@ -21,6 +22,8 @@ export interface EditHistory {
 /** The committed data. Every commit replaces this object, which is what re-runs the queries. */
 export interface WorkspaceState {
   database: Database;
+  /** Changes when all data is replaced, after which an earlier state must not be queried. */
+  generation: symbol;
   /** Built-in and custom. */
   materialsById: ReadonlyMap<string, Material>;
   inventoryByMaterialId: ReadonlyMap<string, InventoryEntry>;
@@ -33,11 +36,13 @@ export interface Workspace {
   services: Services;
   store: StoreApi<WorkspaceState>;
   requestsById: Map<string, RouteRequest>;
+  /** Held by restores, imports, exports and restore points, so that none sees half of another. */
+  mutex: Mutex;
 }
 
 export function createWorkspace(services: Services, database: Database): Workspace {
   const store = createStore(() => loadWorkspaceState(services, database));
-  return { services, store, requestsById: new Map() };
+  return { services, store, requestsById: new Map(), mutex: createMutex() };
 }
 
 export function loadWorkspaceState(services: Services, database: Database): WorkspaceState {
@@ -45,6 +50,7 @@ export function loadWorkspaceState(services: Services, database: Database): Work
   const inventory = selectInventory(database);
   return {
     database,
+    generation: Symbol('generation'),
     materialsById: new Map(materials.map((material) => [material.id, material])),
     inventoryByMaterialId: new Map(inventory.map((entry) => [entry.materialId, entry])),
     settings: selectSettings(database) ?? initializeSettings(services, database),

@@ -1,0 +1,75 @@
+import { clear, createStore, delMany, entries, setMany } from 'idb-keyval';
+import type { DatabaseDriver } from '@/shared/database-driver';
+import { interceptDriver } from './intercept-driver';
+import type { SqlJsDriver } from './sql-js-driver';
+
+/** Long enough for the result of an input to be painted first. */
+const SAVE_DELAY_MS = 100;
+
+const WRITING_METHODS = ['run', 'copyDatabase', 'renameFile', 'deleteFile'];
+
+const fileStore = createStore('mouillette-preview', 'files');
+
+/** Records the synchronous part of `task` as the `performance` entry `name`, which benchmarks subtract. */
+export function measureStandIn<Result>(name: string, task: () => Result): Result {
+  const start = performance.now();
+  const result = task();
+  performance.measure(`stand-in:${name}`, { start });
+  return result;
+}
+
+export async function loadStoredFiles(driver: SqlJsDriver): Promise<void> {
+  const start = performance.now();
+  for (const [fileName, bytes] of await entries<string, Uint8Array>(fileStore)) {
+    driver.writeFile(fileName, bytes);
+  }
+  performance.measure('stand-in:load-indexeddb', { start });
+}
+
+export async function replaceStoredFiles(driver: SqlJsDriver): Promise<void> {
+  await clear(fileStore);
+  await saveFiles(driver, driver.listFiles());
+}
+
+function saveFiles(driver: SqlJsDriver, fileNames: string[]): Promise<unknown> {
+  return measureStandIn('copy-to-indexeddb', () => {
+    const existingNames = driver.listFiles();
+    const savedNames = fileNames.filter((name) => existingNames.includes(name));
+    const deletedNames = fileNames.filter((name) => !existingNames.includes(name));
+    return Promise.all([
+      setMany(
+        savedNames.map((name) => [name, driver.readFile(name)]),
+        fileStore,
+      ),
+      delMany(deletedNames, fileStore),
+    ]);
+  });
+}
+
+/** Returns a driver that copies each changed file to IndexedDB shortly after the change. */
+export function persistFiles(driver: SqlJsDriver): DatabaseDriver {
+  const changedFileNames = new Set<string>();
+  let isInTransaction = false;
+  let saveTimeout: ReturnType<typeof setTimeout> | undefined;
+
+  function saveChangedFiles(): void {
+    // Reading a file would end its transaction. COMMIT and ROLLBACK schedule another save.
+    if (isInTransaction || changedFileNames.size === 0) return;
+    void saveFiles(driver, [...changedFileNames]);
+    changedFileNames.clear();
+  }
+  addEventListener('beforeunload', saveChangedFiles);
+
+  return interceptDriver(driver, ({ method, fileNames, sql }, proceed) => {
+    const endsTransaction = sql === 'COMMIT' || sql === 'ROLLBACK';
+    if (endsTransaction) isInTransaction = false;
+    if (sql === 'BEGIN IMMEDIATE') isInTransaction = true;
+    if (!isInTransaction && (endsTransaction || WRITING_METHODS.includes(method))) {
+      const writtenNames = method === 'copyDatabase' ? fileNames.slice(1) : fileNames;
+      writtenNames.forEach((name) => changedFileNames.add(name));
+      clearTimeout(saveTimeout);
+      saveTimeout = setTimeout(saveChangedFiles, SAVE_DELAY_MS);
+    }
+    return proceed();
+  });
+}

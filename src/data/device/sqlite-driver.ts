@@ -1,0 +1,53 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { backupDatabaseAsync, openDatabaseSync, type SQLiteDatabase } from 'expo-sqlite';
+import type { Database, DatabaseDriver, SqlValue } from '@/shared/database-driver';
+
+/** expo-sqlite's default directory, on iOS and on Android. */
+function getDatabaseDirectory(): Directory {
+  return new Directory(Paths.document, 'SQLite');
+}
+
+/** Without `useNewConnection`, expo-sqlite shares one reference-counted connection per file. */
+function openConnection(fileName: string): SQLiteDatabase {
+  return openDatabaseSync(fileName, { useNewConnection: true });
+}
+
+function adaptConnection(connection: SQLiteDatabase): Database {
+  return {
+    execute: (sql) => connection.execSync(sql),
+    run: (sql, parameters = []) => void connection.runSync(sql, parameters),
+    getAll: (sql, parameters = []) => connection.getAllSync(sql, parameters),
+    getFirst: <Row>(sql: string, parameters: SqlValue[] = []) =>
+      connection.getFirstSync<Row>(sql, parameters) ?? undefined,
+    getAllAsync: (sql) => connection.getAllAsync(sql),
+    close: () => connection.closeSync(),
+  };
+}
+
+/**
+ * The copy reads through a connection of its own. The backup call locks its source connection until
+ * it ends, which would block the JavaScript thread at the app's next statement.
+ */
+async function copyDatabase(sourceFileName: string, destinationFileName: string): Promise<void> {
+  const sourceDatabase = openConnection(sourceFileName);
+  try {
+    const destDatabase = openConnection(destinationFileName);
+    await backupDatabaseAsync({ sourceDatabase, destDatabase }).finally(() =>
+      destDatabase.closeAsync(),
+    );
+  } finally {
+    await sourceDatabase.closeAsync();
+  }
+}
+
+export const sqliteDriver: DatabaseDriver = {
+  open: (fileName) => adaptConnection(openConnection(fileName)),
+  copyDatabase,
+  listFiles() {
+    const directory = getDatabaseDirectory();
+    return directory.exists ? directory.list().map(({ name }) => name) : [];
+  },
+  renameFile: (fileName, newFileName) =>
+    new File(getDatabaseDirectory(), fileName).rename(newFileName),
+  deleteFile: (fileName) => new File(getDatabaseDirectory(), fileName).delete(),
+};
