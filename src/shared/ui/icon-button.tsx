@@ -22,6 +22,7 @@ interface IconButtonProps {
   label: string;
   variant?: keyof typeof VARIANT_COLOR_NAMES;
   isDisabled?: boolean;
+  keepsKeyboard?: boolean;
   onPress(): void;
 }
 
@@ -30,6 +31,7 @@ export function IconButton({
   label,
   variant = 'plain',
   isDisabled,
+  keepsKeyboard,
   onPress,
 }: IconButtonProps): ReactElement {
   const colors = useColors();
@@ -38,6 +40,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       disabled={isDisabled}
+      keepsKeyboard={keepsKeyboard}
       onPress={onPress}
       style={[styles.button, surface && { backgroundColor: colors[surface] }]}
     >

@@ -33,7 +33,13 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         style={styles.input}
       />
       {value !== '' && (
-        <IconButton icon={X} label="Clear search" variant="muted" onPress={() => onChange('')} />
+        <IconButton
+          icon={X}
+          label="Clear search"
+          variant="muted"
+          keepsKeyboard
+          onPress={() => onChange('')}
+        />
       )}
     </FieldFrame>
   );
