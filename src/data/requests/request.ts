@@ -1,6 +1,8 @@
 import type { ItemSource } from '@/shared/formulation/records/formula-item';
 import type { Material } from '@/shared/formulation/records/material';
 import type { PickedFile } from '@/shared/services';
+import type { KnownSubstance } from '../reference/known-substances';
+import type { ReferenceOil } from '../reference/reference-oils';
 
 export interface PickerRequest {
   kind: 'picker';
@@ -19,10 +21,21 @@ interface NewMaterialRequest {
   onCreate(material: Material): void;
 }
 
+interface SubstanceRequest {
+  kind: 'substance';
+  onPick(substance: KnownSubstance): void;
+}
+
+interface ReferenceOilRequest {
+  kind: 'referenceOil';
+  onPick(oil: ReferenceOil): void;
+}
+
 export interface BackupImportRequest {
   kind: 'backupImport';
   file: PickedFile;
 }
 
 /** What one route hands to another when it does not fit in a URL. */
-export type RouteRequest = PickerRequest | NewMaterialRequest | BackupImportRequest;
+export type RouteRequest =
+  PickerRequest | NewMaterialRequest | SubstanceRequest | ReferenceOilRequest | BackupImportRequest;

@@ -6,6 +6,8 @@ import type { RouteRequest } from './request';
 const PATHNAME_BY_KIND = {
   picker: '/picker',
   newMaterial: '/materials/new',
+  substance: '/materials/substances',
+  referenceOil: '/materials/reference-oils',
   backupImport: '/backup-import',
 } as const;
 
