@@ -4,6 +4,24 @@ import type { WorkspaceRecords } from './workspace-records';
 
 const TRIAL_COUNT = 30;
 
+const FAMILY_WITH_EMPTY_TRIAL = [
+  buildFormula('empty-first', [], { name: 'Neroli sketch' }),
+  buildFormula(
+    'empty-first-clone',
+    [
+      { materialId: 'petitgrain', parts: 40 },
+      { materialId: 'hedione', parts: 60 },
+    ],
+    {
+      name: 'Neroli sketch',
+      rootId: 'empty-first',
+      parentId: 'empty-first',
+      trialNumber: 2,
+      carrier: 'Jojoba',
+    },
+  ),
+];
+
 /** Layout extremes: `long-<n>` are 30 trials with a 60-character name, 150 rows and long materials. */
 export function createStressWorkspace(): WorkspaceRecords {
   const { materials, formulas } = generateWorkspace({ formulaCount: 1, materialCount: 200 }, 1);
@@ -30,5 +48,8 @@ export function createStressWorkspace(): WorkspaceRecords {
       },
     ),
   );
-  return { materials: [...materials, longMaterial], formulas: trials };
+  return {
+    materials: [...materials, longMaterial],
+    formulas: [...trials, ...FAMILY_WITH_EMPTY_TRIAL],
+  };
 }
