@@ -24,6 +24,12 @@ export function selectFormula(database: Database, formulaId: string): Formula | 
   return { ...row, isAccord: row.isAccord === 1, items: JSON.parse(row.items) as FormulaItem[] };
 }
 
+export function selectFormulaHeaders(database: Database): FormulaHeader[] {
+  return database
+    .getAll<HeaderRow>(`SELECT ${HEADER_COLUMNS} FROM formulas ORDER BY id`)
+    .map((row) => ({ ...row, isAccord: row.isAccord === 1 }));
+}
+
 export function selectFamilyTrials(database: Database, rootId: string): FormulaSummary[] {
   return database.getAll(
     'SELECT id, name, trial_number AS trialNumber FROM formulas WHERE root_id = ? ORDER BY trial_number',
