@@ -17,7 +17,7 @@ export interface PickerRequest {
 
 interface NewMaterialRequest {
   kind: 'newMaterial';
-  name: string;
+  query: string;
   onCreate(material: Material): void;
 }
 

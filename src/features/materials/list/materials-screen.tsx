@@ -45,7 +45,7 @@ export function MaterialsScreen(): ReactElement {
           <NoMatchingMaterials
             filter={filter}
             onClearChips={() => setChipFilter({})}
-            onCreate={() => router.push({ pathname: '/materials/new', params: { name: query } })}
+            onCreate={() => router.push({ pathname: '/materials/new', params: { query } })}
           />
         }
       />

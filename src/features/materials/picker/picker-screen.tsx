@@ -43,7 +43,7 @@ function Picker({ request }: { request: PickerRequest }): ReactElement {
   function createMaterial(): void {
     openRequest({
       kind: 'newMaterial',
-      name: query,
+      query,
       onCreate(material) {
         setTab('Materials');
         setChipFilter({});

@@ -1,9 +1,10 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import type { PickerRequest } from '@/data/requests/request';
 import type { FormulaItem, ItemSource } from '@/shared/formulation/records/formula-item';
 import type { Material } from '@/shared/formulation/records/material';
 import { goBack } from '@/shared/ui/go-back';
 import type { RowState } from '../list/catalog-row';
+import { useRunOnce } from '../use-run-once';
 
 export interface Selection {
   /** In the order of selection. */
@@ -24,15 +25,16 @@ function getSourceKey(source: ItemSource): string {
 /** A press toggles a row of a multiple choice, and answers a single choice at once. */
 export function useSelection(request: PickerRequest, items: readonly FormulaItem[]): Selection {
   const [sources, setSources] = useState<ItemSource[]>([]);
-  // The picker still takes presses while it slides away; a second one must not add the rows again.
-  const isAnsweredRef = useRef(false);
+  const runOnce = useRunOnce();
   const selectedKeys = new Set(sources.map(getSourceKey));
   const formulaKeys = new Set(items.map(getSourceKey));
 
   function answer(pickedSources: ItemSource[]): void {
-    if (isAnsweredRef.current || !request.onPick(pickedSources)) return;
-    isAnsweredRef.current = true;
-    goBack();
+    runOnce(() => {
+      const isAccepted = request.onPick(pickedSources);
+      if (isAccepted) goBack();
+      return isAccepted;
+    });
   }
 
   function toggle(source: ItemSource): void {

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { selectMaterialUsageCount } from '@/data/repositories/usage-repository';
+import { useFormatMoney } from '@/data/workspace/use-format-money';
+import { useFocusedQuery } from '@/data/workspace/use-query';
+import { SOLVENT_PROPERTIES } from '@/shared/formulation/vocabulary';
+import { ListCard } from '@/shared/ui/card';
+import { ListRow } from '@/shared/ui/list-row';
+import { Section } from '@/shared/ui/section';
+import { useFormatter } from '@/shared/use-formatter';
+import { openMaterial } from '../open-material';
+import { useInventoryEntry } from '../use-material';
+
+export function ShelfSection({ materialId }: { materialId: string }): ReactElement {
+  const { formatNumber, formatCount } = useFormatter();
+  const formatMoney = useFormatMoney();
+  const { stockGrams, price, usualDilutionPercent, usualDiluent, supplier, storageLocation } =
+    useInventoryEntry(materialId);
+  const usageCount = useFocusedQuery(({ database }) =>
+    selectMaterialUsageCount(database, materialId),
+  );
+  const rows = [
+    {
+      title: 'In stock',
+      value: stockGrams === null ? 'Not tracked' : `${formatNumber(stockGrams, 3)} g`,
+    },
+    { title: 'Price', value: price ? `${formatMoney(price.amount / price.grams)} / g` : 'Not set' },
+    {
+      title: 'Usual dilution',
+      value:
+        usualDilutionPercent === 100
+          ? 'Neat'
+          : `${formatNumber(usualDilutionPercent)}% in ${SOLVENT_PROPERTIES[usualDiluent].name}`,
+    },
+    { title: 'Supplier', value: supplier },
+    { title: 'Storage location', value: storageLocation },
+  ].filter(({ value }) => value !== '');
+  return (
+    <Section title="My shelf">
+      <ListCard>
+        {rows.map((row) => (
+          <ListRow key={row.title} {...row} onPress={() => openMaterial(materialId, '/shelf')} />
+        ))}
+        <ListRow
+          title="Used in"
+          value={usageCount === 0 ? 'No formulas' : formatCount(usageCount, 'formula')}
+          onPress={usageCount === 0 ? undefined : () => openMaterial(materialId, '/formulas')}
+        />
+      </ListCard>
+    </Section>
+  );
+}

@@ -1,0 +1,44 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useRef, useState, type ReactElement } from 'react';
+import { Dialog } from '@/shared/ui/dialog';
+
+interface DiscardGuard {
+  /** Call it after a save, so that leaving asks nothing. */
+  markSaved(): void;
+  /** The question, for the caller to render. */
+  dialog: ReactElement | null;
+}
+
+/** Asks before the back button or gesture leaves a form that `hasChanges`. */
+export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
+  const navigation = useNavigation();
+  const isSavedRef = useRef(false);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  usePreventRemove(hasChanges, ({ data }) => {
+    if (isSavedRef.current) navigation.dispatch(data.action);
+    else setBlockedAction(data.action);
+  });
+
+  function discardChanges(action: NavigationAction): void {
+    setBlockedAction(undefined);
+    navigation.dispatch(action);
+  }
+
+  return {
+    markSaved() {
+      isSavedRef.current = true;
+    },
+    dialog: blockedAction ? (
+      <Dialog
+        title="Discard your changes?"
+        message="What you entered here has not been saved."
+        actions={[
+          { label: 'Discard', variant: 'danger', onPress: () => discardChanges(blockedAction) },
+        ]}
+        closeLabel="Keep editing"
+        onClose={() => setBlockedAction(undefined)}
+      />
+    ) : null,
+  };
+}

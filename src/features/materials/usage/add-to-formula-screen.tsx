@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { addRows } from '@/data/actions/add-rows';
+import { selectMaterialUsages } from '@/data/repositories/usage-repository';
+import { useFocusedQuery } from '@/data/workspace/use-query';
+import { useRunAction } from '@/data/workspace/use-run-action';
+import type { Material } from '@/shared/formulation/records/material';
+import { Button } from '@/shared/ui/button';
+import { EmptyState } from '@/shared/ui/empty-state';
+import { BackHeader } from '@/shared/ui/header';
+import { Screen } from '@/shared/ui/screen';
+import { SearchField } from '@/shared/ui/search-field';
+import { useShowToast } from '@/shared/ui/toast-context';
+import { FormulaChoiceList } from '../list/formula-choice-list';
+import { ListControls } from '../list/list-controls';
+import { getMaterialSource } from '../picker/use-selection';
+import { useRunOnce } from '../use-run-once';
+
+export function AddToFormulaScreen({ material }: { material: Material }): ReactElement {
+  const runAction = useRunAction();
+  const showToast = useShowToast();
+  const [query, setQuery] = useState('');
+  const runOnce = useRunOnce();
+  const usages = useFocusedQuery(({ database }) => selectMaterialUsages(database, material.id));
+  const usageIds = new Set(usages.map(({ id }) => id));
+
+  function addToFormula(formulaId: string): boolean {
+    if (!runAction(addRows, formulaId, [getMaterialSource(material)]).isSaved) return false;
+    showToast({ message: `Added ${material.name}` });
+    router.replace({ pathname: '/formulas/[formulaId]', params: { formulaId } });
+    return true;
+  }
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <>
+          <BackHeader title="Add to a formula" />
+          <ListControls>
+            <SearchField label="Formula name" value={query} onChange={setQuery} />
+          </ListControls>
+        </>
+      }
+    >
+      <FormulaChoiceList
+        query={query}
+        order="recentFirst"
+        getRowState={({ id }) => ({
+          isInFormula: usageIds.has(id),
+          onPress: () => runOnce(() => addToFormula(id)),
+        })}
+        emptyState={
+          <EmptyState
+            title="No formulas yet"
+            message={`Start one, then add ${material.name} to it.`}
+          >
+            <Button label="New formula" onPress={() => router.push('/sheets/new-formula')} />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}
