@@ -1,13 +1,11 @@
 import { roundHalfUp, sumBy } from './arithmetic';
 import type { Batch, BatchLine } from './batch';
+import type { Dilution } from './dilute-row';
 import type { FormulaHeader } from './records/formula';
-import type { FormulaItem } from './records/formula-item';
 import { SOLVENT_PROPERTIES } from './vocabulary';
 
-const MIN_WEIGHABLE_GRAMS = 0.01;
+export const MIN_WEIGHABLE_GRAMS = 0.01;
 const STOCK_PERCENTS = [10, 1, 0.1];
-
-export type Stock = Pick<FormulaItem, 'dilutionPercent' | 'diluent'>;
 
 /** Judged at the milligram that is shown, so the mark agrees with the figure. */
 export function isTooSmallToWeigh(grams: number): boolean {
@@ -22,7 +20,7 @@ export function findWeighableStock(
   { row, grams }: BatchLine,
   batch: Batch,
   { batchMode, carrier }: FormulaHeader,
-): Stock | undefined {
+): Dilution | undefined {
   if (row.components.length === 0) return undefined;
   const diluent = row.item.dilutionPercent < 100 ? row.item.diluent : carrier;
   // The batch fixes the concentrate's volume or its mass, so added diluent shrinks every row.

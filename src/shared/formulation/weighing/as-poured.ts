@@ -7,9 +7,22 @@ import { formulaHeaderSchema, replaceParts, type Formula } from '../records/form
 import { createItem, type FormulaItem, type ItemSource } from '../records/formula-item';
 import { createEstimatedMaterial, type Material } from '../records/material';
 import { createRowLine } from './create-batch-record';
-import { calculateProgress, type LineProgress } from './weighing-progress';
+import {
+  calculateDeviationGrams,
+  calculateProgress,
+  type LineProgress,
+  type WeighingProgress,
+} from './weighing-progress';
 
-/** Returns a stand-in, known by name only, for each poured material that has since been deleted. */
+/** True when some amount is off its target, and at least one material went in. */
+export function canSaveAsPoured({ lines }: WeighingProgress): boolean {
+  return (
+    lines.some((progress) => calculateDeviationGrams(progress) !== 0) &&
+    lines.some(({ line, pouredGrams }) => line.components.length > 0 && pouredGrams > 0)
+  );
+}
+
+/** Returns an estimated material for each poured material that has since been deleted. */
 export function recreateDeletedMaterials(
   record: BatchRecord,
   catalog: Catalog,
@@ -48,7 +61,7 @@ export function createAsPouredFormula(
 }
 
 /** Returns the lines of the concentrate that were not left out. */
-export function getPouredLines(record: BatchRecord): LineProgress[] {
+function getPouredLines(record: BatchRecord): LineProgress[] {
   return calculateProgress(record).lines.filter(
     ({ line, pouredGrams }) => line.source !== null && pouredGrams > 0,
   );

@@ -131,3 +131,8 @@ export function overflowsBottle({ formula }: BatchRecord, progress: WeighingProg
     formula.batchMode === 'bottle' && roundHalfUp(progress.finalVolumeMl, 1) > formula.bottleMl
   );
 }
+
+/** Returns the lines that hold part of their target. */
+export function getTopUps({ lines }: WeighingProgress): LineProgress[] {
+  return lines.filter(({ pouredGrams, remainingGrams }) => pouredGrams > 0 && remainingGrams > 0);
+}

@@ -1,0 +1,121 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { describeDilution } from '@/shared/format/describe-batch';
+import type {
+  LineProgress,
+  WeighingProgress,
+} from '@/shared/formulation/weighing/weighing-progress';
+import { SPACING } from '@/shared/theme/tokens';
+import { getMaxFontScale, TYPOGRAPHY } from '@/shared/theme/typography';
+import { ListCard } from '@/shared/ui/card';
+import { TierDot } from '@/shared/ui/color-dot';
+import { DecimalRow } from '@/shared/ui/decimal-row';
+import { Column, Row } from '@/shared/ui/layout';
+import { Tag } from '@/shared/ui/tag';
+import { Text } from '@/shared/ui/text';
+import { useFormatter } from '@/shared/use-formatter';
+import { describeLineKind, formatLineGrams, getLineTier } from './describe-line';
+import type { Weighing } from './use-weighing';
+
+/** A digit's width over the font size. */
+const DIGIT_ASPECT_RATIO = 0.62;
+/** The screen's and the card's margins, and the unit, in points. */
+const FIGURE_MARGIN = 96;
+
+interface CurrentLineCardProps {
+  current: LineProgress;
+  weighing: Weighing;
+}
+
+export function CurrentLineCard({ current, weighing }: CurrentLineCardProps): ReactElement {
+  const format = useFormatter();
+  const { line, pouredGrams, remainingGrams, targetGrams, excessGrams } = current;
+  const isTopUp = pouredGrams > 0 && remainingGrams > 0;
+  const figure = formatLineGrams(line, remainingGrams || pouredGrams, format);
+  const neatLabel = line.components.length > 0 ? 'neat' : undefined;
+  const labels = [describeLineKind(line), describeDilution(line, format) ?? neatLabel];
+  const reading = format.formatGrams(weighing.progress.pouredGrams + remainingGrams);
+
+  function describeAmount(): string {
+    if (remainingGrams === 0) {
+      return `Target ${formatLineGrams(line, targetGrams, format)} g · scale reads ${reading} g`;
+    }
+    if (line.dropMassMg === null) return `Scale should read ${reading} g`;
+    const drops = (remainingGrams * 1000) / line.dropMassMg;
+    const unit = drops < 1.5 ? 'drop' : 'drops';
+    return `${format.formatDrops(drops)} ${unit} · scale should read ${reading} g`;
+  }
+
+  return (
+    <ListCard>
+      <Column gap="sm" align="center" aria-live="polite" style={styles.content}>
+        <Tag
+          label={labels.filter(Boolean).join(' · ')}
+          leading={<TierDot tier={getLineTier(line)} />}
+        />
+        <Text
+          role="heading"
+          variant={line.name.length > 24 ? 'cardTitle' : 'heading'}
+          align="center"
+        >
+          {line.name}
+        </Text>
+        <ScaleFigure text={isTopUp ? `+${figure}` : figure} />
+        <Text color="textMuted" align="center" isTabular>
+          {describeAmount()}
+        </Text>
+      </Column>
+      {excessGrams === 0 && (
+        <DecimalRow
+          label={isTopUp ? 'Added' : 'Poured'}
+          hint={current.isDone ? 'Type to correct it' : 'Type it only if it differs'}
+          unit="g"
+          width={124}
+          value={weighing.draft.text}
+          placeholder={figure}
+          error={weighing.draft.error}
+          onChangeText={weighing.changeText}
+          onSubmitEditing={() => weighing.draft.text !== '' && weighing.confirmPour()}
+        />
+      )}
+    </ListCard>
+  );
+}
+
+export function AllWeighedCard({ progress }: { progress: WeighingProgress }): ReactElement {
+  const { formatGrams } = useFormatter();
+  return (
+    <ListCard>
+      <Column gap="sm" align="center" style={styles.content}>
+        <Tag label="All weighed" tone="success" icon={CircleCheck} />
+        <ScaleFigure text={formatGrams(progress.pouredGrams)} />
+        <Text color="textMuted" align="center">
+          Finish to keep the record and update your stock, or tap a row to correct it.
+        </Text>
+      </Column>
+    </ListCard>
+  );
+}
+
+/** As large as fits on one line: a figure that wrapped or was cut off would be misread. */
+function ScaleFigure({ text }: { text: string }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const textScale = Math.min(fontScale, getMaxFontScale('scaleFigure'));
+  const fittingSize = (width - FIGURE_MARGIN) / (text.length * DIGIT_ASPECT_RATIO * textScale);
+  const fontSize = Math.min(TYPOGRAPHY.scaleFigure.fontSize, fittingSize);
+  return (
+    <Row gap="xs" align="baseline" accessible role="group" aria-label={`${text} grams`}>
+      <Text variant="scaleFigure" isTabular style={{ fontSize }}>
+        {text}
+      </Text>
+      <Text variant="heading" color="textMuted">
+        g
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg, paddingVertical: 20 },
+});

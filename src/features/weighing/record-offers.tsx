@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type { ReactElement } from 'react';
+import { saveAsPoured } from '@/data/actions/save-as-poured';
+import { selectMaceration } from '@/data/repositories/maceration-repository';
+import { useFocusedQuery } from '@/data/workspace/use-query';
+import { useRunAction } from '@/data/workspace/use-run-action';
+import type { BatchRecord } from '@/shared/formulation/records/batch-record';
+import { canSaveAsPoured } from '@/shared/formulation/weighing/as-poured';
+import type { WeighingProgress } from '@/shared/formulation/weighing/weighing-progress';
+import { ListCard } from '@/shared/ui/card';
+import { ListRow } from '@/shared/ui/list-row';
+import { useShowToast } from '@/shared/ui/toast-context';
+
+interface RecordOffersProps {
+  record: BatchRecord;
+  progress: WeighingProgress;
+}
+
+export function RecordOffers({ record, progress }: RecordOffersProps): ReactElement {
+  const runAction = useRunAction();
+  const showToast = useShowToast();
+  const { formulaId } = record;
+  const maceration = useFocusedQuery(({ database }) => selectMaceration(database, formulaId));
+
+  function saveTrial(): void {
+    const result = runAction(saveAsPoured, record.id);
+    if (!result.isSaved) return;
+    showToast({ message: `Saved as trial ${result.value.trialNumber}` });
+    router.push(`/formulas/${encodeURIComponent(result.value.id)}`);
+  }
+
+  return (
+    <ListCard>
+      <ListRow
+        icon={Hourglass}
+        title={maceration ? 'Edit maceration' : 'Start maceration'}
+        subtitle={maceration ? 'This trial has a start date' : 'Count the days until it is ready'}
+        onPress={() => router.push({ pathname: '/sheets/maceration', params: { formulaId } })}
+      />
+      {canSaveAsPoured(progress) && (
+        <ListRow
+          icon={CopyPlus}
+          title="Save as poured"
+          subtitle="Make these amounts the next trial"
+          onPress={saveTrial}
+        />
+      )}
+    </ListCard>
+  );
+}
