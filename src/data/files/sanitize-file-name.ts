@@ -1,9 +1,10 @@
-// At 4 UTF-8 bytes each, 60 code points and the extension fit the 255 bytes of a file name.
-const MAX_STEM_CODE_POINT_COUNT = 60;
+// A UTF-16 code unit takes at most 3 bytes of UTF-8, and a file name holds 255 bytes.
+const MAX_STEM_LENGTH = 80;
 const FALLBACK_STEM = 'Mouillette';
 
-/** Path separators, URI delimiters, controls, bidirectional overrides and what Windows reserves. */
-const UNSAFE_CHARACTER_PATTERN = /[\\/:*?"<>|#%\x00-\x1f\x7f-\x9f\u202a-\u202e\u2066-\u2069]/g;
+// Path separators, what Windows reserves, controls and bidirectional overrides. Also "[", "]" and
+// "^": expo-file-system leaves them unescaped in the URI, which Android then fails to parse.
+const UNSAFE_CHARACTER_PATTERN = /[\\/:*?"<>|#%[\]^\x00-\x1f\x7f-\x9f\u202a-\u202e\u2066-\u2069]/g;
 
 /** Returns a `fileName` that every file system accepts. `fileName` must end in an extension. */
 export function sanitizeFileName(fileName: string): string {
@@ -12,7 +13,8 @@ export function sanitizeFileName(fileName: string): string {
     .slice(0, extensionIndex)
     .replace(UNSAFE_CHARACTER_PATTERN, ' ')
     .replace(/\s+/g, ' ')
-    .replace(/^[. ]+/, '');
-  const shortStem = [...stem].slice(0, MAX_STEM_CODE_POINT_COUNT).join('');
-  return `${shortStem.replace(/[. ]+$/, '') || FALLBACK_STEM}${fileName.slice(extensionIndex)}`;
+    .slice(0, MAX_STEM_LENGTH)
+    .replace(/[\ud800-\udbff]$/, '')
+    .replace(/^[. ]+|[. ]+$/g, '');
+  return `${stem || FALLBACK_STEM}${fileName.slice(extensionIndex)}`;
 }

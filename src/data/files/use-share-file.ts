@@ -1,9 +1,10 @@
 import { RefusalError } from '@/shared/refusal-error';
 import { useServices, type Services } from '@/shared/services';
 import { useShowToast } from '@/shared/ui/toast-context';
+import { describeFailure } from '../workspace/describe-failure';
 import { sanitizeFileName } from './sanitize-file-name';
 
-export interface ExportFile {
+interface ExportFile {
   /** With its extension, from which iOS takes the file's type. */
   name: string;
   mimeType: string;
@@ -21,15 +22,10 @@ export function useShareFile(): (file: ExportFile) => Promise<boolean> {
     shareFile(services, file).then(
       () => true,
       (error: unknown) => {
-        showToast({ message: describeExportFailure(error), tone: 'danger' });
+        showToast({ message: describeFailure(error, "Couldn't export"), tone: 'danger' });
         return false;
       },
     );
-}
-
-export function describeExportFailure(error: unknown): string {
-  if (error instanceof RefusalError) return error.message;
-  return "Couldn't export. Check that the phone has free space, then try again.";
 }
 
 async function shareFile({ exportStorage, shareSheet }: Services, file: ExportFile): Promise<void> {
