@@ -1,0 +1,33 @@
+import { getStringAsync, setStringAsync } from 'expo-clipboard';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import type { Services } from '@/shared/services';
+import { DeviceDatePicker } from './device-date-picker';
+import { keepScreenAwake, playHaptic } from './device-feedback';
+import { exportStorage, pickFile, printHtmlToPdf, shareSheet } from './device-files';
+import { getDeviceLocale } from './device-locale';
+import { sqliteDriver } from './sqlite-driver';
+
+export function createDeviceServices(): Services {
+  return {
+    databaseDriver: sqliteDriver,
+    exportStorage,
+    shareSheet,
+    pickFile,
+    clipboard: {
+      readText: () => getStringAsync(),
+      async writeText(text) {
+        const isWritten = await setStringAsync(text);
+        if (!isWritten) throw new Error('setStringAsync did not write to the clipboard');
+      },
+    },
+    printHtmlToPdf,
+    playHaptic,
+    keepScreenAwake,
+    DatePicker: DeviceDatePicker,
+    getCurrentTime: () => new Date(),
+    createId: randomUUID,
+    locale: getDeviceLocale(),
+    appVersion: Constants.expoConfig?.version ?? '',
+  };
+}
