@@ -21,7 +21,11 @@ export function SafetyBanner({ assessment, formulaId }: SafetyBannerProps): Reac
       icon={ShieldAlert}
       title={describeVerdict(assessment, format)}
       message={describeStrength(assessment, format)}
-      action={{ label: 'Review', onPress: () => router.push(`/formulas/${formulaId}/safety`) }}
+      action={{
+        label: 'Review',
+        onPress: () =>
+          router.push({ pathname: '/formulas/[formulaId]/safety', params: { formulaId } }),
+      }}
     />
   );
 }

@@ -24,39 +24,54 @@ export function solveLeastChange(
     Math.min(...coefficients) * total > bound + RELAXATION_STEP;
   if (start.length === 0 || bindingConstraints.some(isOutOfReach)) return undefined;
 
-  // quadprog takes constraints as Σ a × x ≥ b, one column each: the total, these, then x ≥ 0.
   const inequalities = [
-    ...bindingConstraints.map(scaleConstraint),
-    ...start.map((_, index) => ({ coefficients: createAxis(start.length, index, 1), bound: 0 })),
-  ];
-  const constraintMatrix = start.map((_, index) => [
-    0,
-    1,
-    ...inequalities.map(({ coefficients }) => coefficients[index] ?? 0),
-  ]);
-  const bounds = inequalities.map(({ bound }, index) => bound - (index + 1) * RELAXATION_STEP);
-  // D = diag(1 / start), so its inverse Cholesky factor is diag(√start), and d = D × start = 1.
-  const inverseFactor = start.map((value, index) =>
-    createAxis(start.length + 1, index + 1, Math.sqrt(value)),
+    ...bindingConstraints,
+    ...start.map((_, index) => ({ coefficients: createAxis(start.length, index, -1), bound: 0 })),
+  ].map(relaxConstraint);
+  const totalConstraint = { coefficients: start.map(() => 1), bound: total };
+
+  // In y = x / √start the objective is the distance to √start, which keeps rows of a millionth of
+  // a part and of hundreds of parts equally well conditioned.
+  const scales = start.map(Math.sqrt);
+  const solution = findNearestPoint(
+    scales,
+    [totalConstraint, ...inequalities].map(({ coefficients, bound }) => ({
+      coefficients: scales.map((scale, index) => scale * (coefficients[index] ?? 0)),
+      bound,
+    })),
   );
+  return solution && scales.map((scale, index) => Math.max(0, scale * (solution[index] ?? 0)));
+}
+
+function relaxConstraint(
+  { coefficients, bound }: LinearConstraint,
+  index: number,
+): LinearConstraint {
+  const largestMagnitude = Math.max(...coefficients.map(Math.abs));
+  return { coefficients, bound: bound + (index + 1) * RELAXATION_STEP * largestMagnitude };
+}
+
+/** The first constraint is an equality. */
+function findNearestPoint(point: number[], constraints: LinearConstraint[]): number[] | undefined {
+  // quadprog indexes from 1, and takes one column of unit length per constraint, as a · y ≥ b.
+  const columns = constraints.map((constraint) => ({
+    ...constraint,
+    divisor: -Math.hypot(...constraint.coefficients),
+  }));
+  const identityMatrix = point.map((_, index) => createAxis(point.length + 1, index + 1, 1));
+  const constraintMatrix = point.map((_, index) => [
+    0,
+    ...columns.map(({ coefficients, divisor }) => (coefficients[index] ?? 0) / divisor),
+  ]);
   const { solution, message } = solveQP(
-    [[], ...inverseFactor],
-    [0, ...start.map(() => 1)],
+    [[], ...identityMatrix],
+    [0, ...point],
     [[], ...constraintMatrix],
-    [0, total, ...bounds],
+    [0, ...columns.map(({ bound, divisor }) => bound / divisor)],
     1,
     [0, 1],
   );
-  return message === '' ? solution.slice(1).map((value) => Math.max(0, value)) : undefined;
-}
-
-/** Divides by the largest coefficient, and negates to turn ≤ into ≥. */
-function scaleConstraint({ coefficients, bound }: LinearConstraint): LinearConstraint {
-  const divisor = -Math.max(...coefficients.map(Math.abs));
-  return {
-    coefficients: coefficients.map((coefficient) => coefficient / divisor),
-    bound: bound / divisor,
-  };
+  return message === '' ? solution.slice(1) : undefined;
 }
 
 function createAxis(length: number, index: number, value: number): number[] {

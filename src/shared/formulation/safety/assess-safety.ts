@@ -42,8 +42,7 @@ export function assessSafety(composition: Composition, tables: SafetyTables): Sa
       material,
       levelPercent: massFraction * concentratePercent,
     }));
-  const materials = materialLevels.map(({ material }) => material);
-  const uncheckedMaterials = materials.filter((material) => !isMaterialChecked(material));
+  const uncheckedMaterials = findUncheckedMaterials(composition);
   const lines = createLines(materialLevels, tables);
   const highestFraction = lines[0]?.limitFraction ?? 0;
   const verdictUnlessOver = uncheckedMaterials.length > 0 ? 'incomplete' : 'within';
@@ -63,10 +62,16 @@ export function assessSafety(composition: Composition, tables: SafetyTables): Sa
     notes: sumLevels(specifications),
     uncheckedMaterials,
     allergens,
-    materialsToConfirm: materials.filter(
-      (material) => !material.isSingleChemical || !isMaterialChecked(material),
-    ),
+    materialsToConfirm: materialLevels
+      .map(({ material }) => material)
+      .filter((material) => !material.isSingleChemical || !isMaterialChecked(material)),
   };
+}
+
+export function findUncheckedMaterials({ neatMaterials }: Composition): Material[] {
+  return neatMaterials
+    .filter(({ material, massFraction }) => massFraction > 0 && !isMaterialChecked(material))
+    .map(({ material }) => material);
 }
 
 function createLines(materialLevels: LevelSource[], tables: SafetyTables): SafetyLine[] {

@@ -1,0 +1,81 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Composition } from '@/shared/formulation/composition';
+import { Banner } from '@/shared/ui/banner';
+import { ListCard } from '@/shared/ui/card';
+import { Column, Row } from '@/shared/ui/layout';
+import { listRowStyles } from '@/shared/ui/list-row';
+import { Section } from '@/shared/ui/section';
+import { Tag } from '@/shared/ui/tag';
+import { Text } from '@/shared/ui/text';
+import { useFormatter } from '@/shared/use-formatter';
+import type { BalancePreview, PartsChange } from './preview-balance';
+
+interface BalanceResultProps {
+  composition: Composition;
+  preview: BalancePreview;
+}
+
+export function BalanceResult({ composition, preview }: BalanceResultProps): ReactElement {
+  const format = useFormatter();
+  const total = format.formatNumber(composition.formula.targetTotal);
+  if (preview.status === 'refused') {
+    return (
+      <Banner tone="warning" icon={TriangleAlert} title="Can't balance" message={preview.message} />
+    );
+  }
+  if (preview.status !== 'balanced') {
+    const message =
+      preview.status === 'normalized'
+        ? `Applying only normalizes it to ${total} parts.`
+        : 'There is nothing to change.';
+    return <Banner icon={CircleCheck} title="The formula already fits" message={message} />;
+  }
+  return (
+    <Section title="What changes" detail={`Parts of ${total}`}>
+      <ListCard>
+        {preview.changes.map((change) => (
+          <ChangeRow key={change.row.item.id} change={change} />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+function ChangeRow({ change }: { change: PartsChange }): ReactElement {
+  const format = useFormatter();
+  const { name, item } = change.row;
+  const before = format.formatAmount(change.normalizedParts);
+  const after = format.formatAmount(change.balancedParts);
+  const fallsToZero = change.balancedParts === 0;
+  return (
+    <Row
+      accessible
+      role="group"
+      aria-label={`${name}, from ${before} to ${after}`}
+      style={listRowStyles.row}
+    >
+      <Column gap="xs" align="flex-start" isFlexible>
+        <Text variant="bodyMedium">
+          {name}
+          {item.dilutionPercent < 100 && (
+            <Text color="textMuted"> {format.formatNumber(item.dilutionPercent)}%</Text>
+          )}
+        </Text>
+        {fallsToZero && <Tag tone="warning" icon={TriangleAlert} label="Falls to zero" />}
+      </Column>
+      <Row gap="xs">
+        <Text variant="secondary" color="textMuted" isTabular>
+          {before} →
+        </Text>
+        <Text variant="bodyStrong" align="right" isTabular style={styles.balancedParts}>
+          {after}
+        </Text>
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ balancedParts: { minWidth: 54 } });
