@@ -4,7 +4,7 @@ import { useShowToast } from '@/shared/ui/toast-context';
 import { describeFailure } from '../workspace/describe-failure';
 import { sanitizeFileName } from './sanitize-file-name';
 
-interface ExportFile {
+export interface ExportFile {
   /** With its extension, from which iOS takes the file's type. */
   name: string;
   mimeType: string;
