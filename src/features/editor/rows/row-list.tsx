@@ -1,0 +1,88 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Composition } from '@/shared/formulation/composition';
+import { SPACING } from '@/shared/theme/tokens';
+import { CardSegment } from '@/shared/ui/card';
+import { TierDot } from '@/shared/ui/color-dot';
+import { EmptyState } from '@/shared/ui/empty-state';
+import { SectionHeader } from '@/shared/ui/section';
+import { VirtualList } from '@/shared/ui/virtual-list';
+import { ComponentRow } from './component-row';
+import { FormulaRow } from './formula-row';
+import { createListEntries, type ListEntry } from './list-entries';
+import { RowSummary } from './row-summary';
+import { useRowFocus } from './use-row-focus';
+
+interface RowListProps {
+  composition: Composition;
+  header: ReactElement;
+  footer: ReactElement;
+}
+
+export function RowList({ composition, header, footer }: RowListProps): ReactElement {
+  const [listRef, rowFocus] = useRowFocus();
+  const [openItemIds, setOpenItemIds] = useState<string[]>([]);
+  const entries = createListEntries(composition, openItemIds);
+
+  function toggleAccord(itemId: string): void {
+    setOpenItemIds((ids) =>
+      ids.includes(itemId) ? ids.filter((id) => id !== itemId) : [...ids, itemId],
+    );
+  }
+
+  function renderEntry({ item: entry, index }: { item: ListEntry; index: number }): ReactElement {
+    switch (entry.type) {
+      case 'section':
+        return (
+          <View style={[styles.section, index === 0 && styles.firstSection]}>
+            <SectionHeader title={entry.title} leading={<TierDot tier={entry.tier} />} />
+          </View>
+        );
+      case 'row':
+        return (
+          <CardSegment isFirst={entry.isFirst} isLast={entry.isLast}>
+            <FormulaRow entry={entry} rowFocus={rowFocus} onToggleAccord={toggleAccord} />
+          </CardSegment>
+        );
+      case 'component':
+        return (
+          <CardSegment isFirst={false} isLast={entry.isLast}>
+            <ComponentRow component={entry.component} />
+          </CardSegment>
+        );
+    }
+  }
+
+  return (
+    <VirtualList
+      ref={listRef}
+      data={entries}
+      keyExtractor={(entry) => entry.key}
+      getItemType={(entry) => entry.type}
+      renderItem={renderEntry}
+      keyboardDismissMode="interactive"
+      ListHeaderComponent={
+        <>
+          {header}
+          <RowSummary
+            formulaId={composition.formula.id}
+            entries={entries}
+            onShowEntry={(index) => listRef.current?.scrollToIndex({ index, viewPosition: 0.5 })}
+          />
+        </>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          title="No materials yet"
+          message="Add several at once, then type their parts one after another."
+        />
+      }
+      ListFooterComponent={footer}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { paddingVertical: SPACING.sm },
+  firstSection: { paddingTop: 0 },
+});
