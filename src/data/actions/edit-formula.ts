@@ -22,11 +22,11 @@ export function editFormula(
     const previous = requireFormula(state, formulaId);
     const catalog = createCatalog(state);
     const edited = edit(composeFormula(previous, catalog), catalog);
-    if (JSON.stringify(edited) === JSON.stringify(previous)) return {};
+    if (hasSameContent(edited, previous)) return {};
 
     const updatedAt = workspace.services.getCurrentTime().toISOString();
     writeFormula(state, { ...edited, updatedAt }, previous);
-    const history = recordEdit(state.historyByFormulaId.get(formulaId), previous, mergeKey);
+    const history = recordEdit(state.historyByFormulaId.get(formulaId), previous, edited, mergeKey);
     return { historyByFormulaId: new Map(state.historyByFormulaId).set(formulaId, history) };
   });
 }
@@ -34,9 +34,19 @@ export function editFormula(
 function recordEdit(
   history: EditHistory | undefined,
   previous: Formula,
+  edited: Formula,
   mergeKey: string | undefined,
 ): EditHistory {
-  if (history && mergeKey !== undefined && history.mergeKey === mergeKey) return history;
+  if (history && mergeKey !== undefined && history.mergeKey === mergeKey) {
+    // Typing back the value held at focus cancels the step, so that every Undo changes something.
+    const stepStart = history.undoStack.at(-1);
+    const isCancelled = stepStart !== undefined && hasSameContent(edited, stepStart);
+    return isCancelled ? { undoStack: history.undoStack.slice(0, -1), redoStack: [] } : history;
+  }
   const undoStack = [...(history?.undoStack ?? []), previous].slice(-MAX_UNDO_STEP_COUNT);
   return { undoStack, redoStack: [], mergeKey };
+}
+
+function hasSameContent(formula: Formula, other: Formula): boolean {
+  return JSON.stringify({ ...formula, updatedAt: other.updatedAt }) === JSON.stringify(other);
 }
