@@ -44,11 +44,11 @@ export function SwipeableTrial({
       overshootRight={false}
       renderRightActions={() => <DeleteHint />}
       onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
+      onSwipeableClose={() => (isSwipingRef.current = false)}
       onSwipeableWillOpen={handleSwipe}
       childrenContainerStyle={{ backgroundColor: colors.surface }}
     >
       <Touchable
-        onPressIn={() => (isSwipingRef.current = false)}
         onPress={handlePress}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={() => onDelete(formulaId)}

@@ -51,20 +51,22 @@ export function Dialog({
               {message !== undefined && <Text color="textMuted">{message}</Text>}
             </Column>
             {children}
-            {(onClose || actions.length > 0) && (
-              <Column gap="sm">
-                {actions.map((action) => (
-                  <Button key={action.label} {...action} />
-                ))}
-                {onClose && <Button label={closeLabel} variant="secondary" onPress={onClose} />}
-              </Column>
-            )}
           </ScrollView>
+          {(onClose || actions.length > 0) && (
+            <Column gap="sm" style={styles.actions}>
+              {actions.map((action) => (
+                <Button key={action.label} {...action} />
+              ))}
+              {onClose && <Button label={closeLabel} variant="secondary" onPress={onClose} />}
+            </Column>
+          )}
         </View>
       </KeyboardAvoidingView>
     </Modal>
   );
 }
+
+const PADDING = 20;
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center' },
@@ -75,5 +77,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.sheet,
   },
-  content: { gap: SPACING.lg, padding: 20 },
+  content: { gap: SPACING.lg, padding: PADDING },
+  actions: { paddingHorizontal: PADDING, paddingBottom: PADDING },
 });
