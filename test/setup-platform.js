@@ -15,3 +15,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 50 }),
   };
 });
+
+// With Node's Buffer in scope, the library takes Expo's UTF-8-only TextDecoder for a complete one.
+jest.mock('@exodus/bytes/encoding.js', () => {
+  const nodeBuffer = globalThis.Buffer;
+  globalThis.Buffer = undefined;
+  jest.requireActual('@exodus/bytes/utf8.js');
+  globalThis.Buffer = nodeBuffer;
+  return jest.requireActual('@exodus/bytes/encoding.js');
+});

@@ -1,9 +1,12 @@
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 import type { DatabaseDriver } from '@/shared/database-driver';
+import { addBackupHistory } from '../workspaces/add-backup-history';
 import { loadWorkspace } from '../workspaces/load-workspace';
+import { injectPreviewFault } from './preview-faults';
 import { createSqlJsDriver } from './sql-js-driver';
 import { loadStoredFiles, measureStandIn, persistFiles, replaceStoredFiles } from './stored-files';
 
+/** `?workspace=` replaces the stored data, `&history` adds restore points, `&fault=` shows a failure. */
 export async function createPreviewDatabaseDriver(
   parameters: URLSearchParams,
 ): Promise<DatabaseDriver> {
@@ -14,12 +17,16 @@ export async function createPreviewDatabaseDriver(
   const workspaceName = parameters.get('workspace');
   if (workspaceName) {
     measureStandIn('generate-workspace', () => loadWorkspace(driver, workspaceName));
+    if (parameters.has('history')) await addBackupHistory(driver, new Date());
     await replaceStoredFiles(driver);
   } else {
     await loadStoredFiles(driver);
   }
-  removeUrlParameters(['workspace']);
-  return persistFiles(driver);
+  removeUrlParameters(['workspace', 'history', 'fault']);
+
+  const persistentDriver = persistFiles(driver);
+  const faultName = parameters.get('fault');
+  return faultName ? injectPreviewFault(persistentDriver, faultName) : persistentDriver;
 }
 
 /** A reload then keeps the changes made since the parameters were applied. */

@@ -39,7 +39,7 @@ export const MIGRATIONS: readonly string[] = [
   ) STRICT;
   CREATE INDEX formulas_by_root ON formulas (root_id, trial_number);
   CREATE INDEX formulas_by_parent ON formulas (parent_id);
-  CREATE INDEX formulas_by_update ON formulas (updated_at);
+  CREATE INDEX formulas_by_update ON formulas (updated_at, search_name);
 
   -- A formula's rows, as one JSON array: they are read, edited and undone together.
   CREATE TABLE formula_items (

@@ -21,8 +21,18 @@ export function openDatabase(
   }
 }
 
-/** Returns 0 for an empty file. */
-export function selectSchemaVersion(database: Database): number {
+/** Returns 0 for an empty or missing file. */
+export function readSchemaVersion(driver: DatabaseDriver, fileName: string): number {
+  if (!driver.listFiles().includes(fileName)) return 0;
+  const database = driver.open(fileName);
+  try {
+    return selectSchemaVersion(database);
+  } finally {
+    database.close();
+  }
+}
+
+function selectSchemaVersion(database: Database): number {
   return database.getFirst<{ user_version: number }>('PRAGMA user_version')?.user_version ?? 0;
 }
 

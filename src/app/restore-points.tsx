@@ -1,0 +1,1 @@
+export { RestorePointsScreen as default } from '@/features/recovery/restore-points-screen';
