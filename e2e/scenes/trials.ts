@@ -31,7 +31,7 @@ export const scenes: Scene[] = [
   { name: 'compare-default', url: getSampleUrl('fig-3', 'compare') },
   {
     name: 'compare-unchanged-open',
-    url: getSampleUrl('fig-3', 'compare'),
+    url: getSampleUrl('fig-2', 'compare'),
     async prepare(page) {
       await clickButton(page, /unchanged/);
       await scrollToText(page, 'B − A, points');

@@ -73,7 +73,7 @@ function EmptyTrialsBanner({ comparison }: { comparison: Comparison }): ReactEle
     <Banner
       icon={Info}
       title={`${labels.join(' and ')} ${labels.length === 1 ? 'has' : 'have'} no materials`}
-      message="Add at least one material in the editor to see a curve."
+      message="Add at least one material to see a curve."
     />
   );
 }

@@ -34,7 +34,8 @@ export function CurvesCard({ comparison }: { comparison: Comparison }): ReactEle
   return (
     <Card>
       <EvaporationChart
-        series={curves}
+        // A is drawn last, so that its dashes show where the curves coincide.
+        series={[...curves].reverse()}
         summary={`Evaporation curves. ${summaries.join(', ')}.`}
         plotHeight={PLOT_HEIGHT}
       />

@@ -1,18 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import type { NumberFormatter } from '@/shared/format/number-formatter';
 import type { MaterialDelta } from '@/shared/formulation/compare-compositions';
 import { TIER_COLOR_NAMES } from '@/shared/theme/colors';
+import { SPACING } from '@/shared/theme/tokens';
 import { useColors } from '@/shared/theme/use-colors';
-import { Column } from '@/shared/ui/layout';
-import { listRowStyles } from '@/shared/ui/list-row';
+import { Row } from '@/shared/ui/layout';
 import { Text } from '@/shared/ui/text';
 import { useFormatter } from '@/shared/use-formatter';
 
-const MAX_BAR_WIDTH = 36;
+const MAX_BAR_WIDTH = 44;
 const MIN_BAR_WIDTH = 2;
-const POINTS_WIDTH = 60;
-/** Above this text scale the bar gives its width to the text. */
-const MAX_FONT_SCALE_WITH_BAR = 1.3;
 
 interface DeltaRowProps {
   delta: MaterialDelta;
@@ -21,38 +19,53 @@ interface DeltaRowProps {
 }
 
 export function DeltaRow({ delta, maxPoints }: DeltaRowProps): ReactElement {
-  const { formatAmount } = useFormatter();
-  const { fontScale } = useWindowDimensions();
-  const { material, a, b, points } = delta;
-  const name = material.name;
-  const shares = `${formatAmount(a.neatShare)} → ${formatAmount(b.neatShare)}%`;
+  const formatter = useFormatter();
+  const { material, a, b } = delta;
+  const shares = `${formatter.formatAmount(a.neatShare)} → ${formatter.formatAmount(b.neatShare)}%`;
   const tierChange = describeTierChange(delta);
-  const sign = points > 0 ? '+' : '−';
-  const difference = `${points === 0 ? '' : sign}${formatAmount(Math.abs(points))}`;
+  const points = formatPoints(delta, formatter);
+  const descriptions = [`${material.name}: ${points} points`, shares, tierChange];
   return (
     <View
       accessible
       role="group"
-      aria-label={[`${name}: ${difference} points`, shares, tierChange].filter(Boolean).join(', ')}
-      style={listRowStyles.row}
+      aria-label={descriptions.filter(Boolean).join(', ')}
+      style={styles.row}
     >
-      <Column isFlexible>
-        <Text variant="bodyMedium">{name}</Text>
-        <Text variant="secondary" color="textMuted" isTabular>
-          {shares}
+      <Row gap="md" align="flex-start">
+        <Text variant="bodyMedium" isFlexible>
+          {material.name}
         </Text>
-        {tierChange !== undefined && (
-          <Text variant="captionStrong" color="textMuted">
-            {tierChange}
+        <Text variant="bodyStrong" isTabular>
+          {points}
+        </Text>
+      </Row>
+      <Row>
+        <Row isWrapping isFlexible style={styles.details}>
+          <Text variant="secondary" color="textMuted" isTabular>
+            {shares}
           </Text>
-        )}
-      </Column>
-      {fontScale <= MAX_FONT_SCALE_WITH_BAR && <DeltaBar delta={delta} maxPoints={maxPoints} />}
-      <Text variant="bodyStrong" align="right" isTabular style={styles.points}>
-        {difference}
-      </Text>
+          {tierChange !== undefined && (
+            <Text variant="secondaryStrong" color="textMuted">
+              {tierChange}
+            </Text>
+          )}
+        </Row>
+        <DeltaBar delta={delta} maxPoints={maxPoints} />
+      </Row>
     </View>
   );
+}
+
+/** Two decimals, like shares of 1% and more. Traces and smaller differences get more digits. */
+function formatPoints({ a, b, points }: MaterialDelta, formatter: NumberFormatter): string {
+  if (points === 0) return formatter.formatFixed(0, 2);
+  const magnitude = Math.abs(points);
+  const needsMoreDigits = Math.max(a.neatShare, b.neatShare) < 1 || magnitude < 0.01;
+  const digits = needsMoreDigits
+    ? formatter.formatAmount(magnitude)
+    : formatter.formatFixed(magnitude, 2);
+  return `${points > 0 ? '+' : '−'}${digits}`;
 }
 
 function describeTierChange({ a, b }: MaterialDelta): string | undefined {
@@ -70,6 +83,7 @@ function DeltaBar({ delta: { a, b, points }, maxPoints }: DeltaRowProps): ReactE
   const width = Math.max(MIN_BAR_WIDTH, (Math.abs(points) / maxPoints) * MAX_BAR_WIDTH);
   return (
     <View style={styles.track}>
+      <View style={[styles.baseline, { backgroundColor: colors.surfaceVariant }]} />
       <View style={[styles.axis, { backgroundColor: colors.border }]} />
       {tier !== undefined && points !== 0 && (
         <View
@@ -85,9 +99,11 @@ function DeltaBar({ delta: { a, b, points }, maxPoints }: DeltaRowProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  points: { minWidth: POINTS_WIDTH },
+  row: { gap: 2, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  details: { rowGap: 0, columnGap: SPACING.sm },
   track: { width: 2 * MAX_BAR_WIDTH, alignItems: 'center', justifyContent: 'center' },
-  axis: { width: 1, height: 22 },
+  baseline: { position: 'absolute', width: '100%', height: 8, borderRadius: 3 },
+  axis: { width: 1, height: 16 },
   bar: { position: 'absolute', height: 8, borderRadius: 3 },
   increase: { left: '50%' },
   decrease: { right: '50%' },

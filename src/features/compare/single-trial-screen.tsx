@@ -27,7 +27,7 @@ export function SingleTrialScreen({ formulaId }: { formulaId: string }): ReactEl
       <EmptyState
         icon={GitCompareArrows}
         title="Only one trial so far"
-        message="Clone it and change something. Compare then shows what the change does."
+        message="Clone it, change something, and see the difference here."
       >
         <Button label="Clone trial" icon={Copy} onPress={handleClone} />
       </EmptyState>

@@ -15,7 +15,7 @@ import { DecimalRow } from '@/shared/ui/decimal-row';
 import { goBack } from '@/shared/ui/go-back';
 import { Row } from '@/shared/ui/layout';
 import { ListRow } from '@/shared/ui/list-row';
-import { NotFoundScreen } from '@/shared/ui/not-found-screen';
+import { NotFoundSheet } from '@/shared/ui/not-found-sheet';
 import { Sheet } from '@/shared/ui/sheet';
 import { useShowToast } from '@/shared/ui/toast-context';
 import { useFormatter } from '@/shared/use-formatter';
@@ -27,7 +27,7 @@ const PRESET_TARGET_DAYS = [14, 21, 28, 42];
 
 export function MacerationSheet({ formulaId }: { formulaId: string }): ReactElement {
   const records = useTrialRecords(formulaId);
-  if (!records) return <NotFoundScreen subject="Formula" />;
+  if (!records) return <NotFoundSheet subject="Formula" />;
   return <MacerationForm formula={records.formula} maceration={records.maceration} />;
 }
 

@@ -134,7 +134,7 @@ const styles = StyleSheet.create({
     paddingRight: 6,
     justifyContent: 'center',
   },
-  legend: { position: 'absolute', top: SPACING.xs, right: 0 },
+  legend: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
   timeAxis: { marginTop: SPACING.sm },
   hourTick: { position: 'absolute', width: TICK_LABEL_WIDTH, marginLeft: -TICK_LABEL_WIDTH / 2 },
 });
