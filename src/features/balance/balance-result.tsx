@@ -78,4 +78,4 @@ function ChangeRow({ change }: { change: PartsChange }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ balancedParts: { minWidth: 54 } });
+const styles = StyleSheet.create({ balancedParts: { minWidth: 58 } });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SafetyAssessment } from '@/shared/formulation/safety/assess-safety';
+import type { Standard } from '@/shared/formulation/safety/safety-tables';
 import { SPACING } from '@/shared/theme/tokens';
 import { CardSegment } from '@/shared/ui/card';
 import { ListRow } from '@/shared/ui/list-row';
@@ -28,14 +29,21 @@ export function createLimitItems(assessment: SafetyAssessment): ListItem[] {
     'Not checked',
     uncheckedMaterials.map((material) => <UncheckedRow key={material.id} material={material} />),
   );
-  const noteItems = createSectionItems(
-    'Check your grade',
-    notes.map((note) => <NoteRow key={note.id} note={note} />),
-  );
-  // Whatever decides the verdict comes first.
-  return verdict === 'incomplete'
-    ? [...uncheckedItems, ...lineItems, ...noteItems]
-    : [...lineItems, ...uncheckedItems, ...noteItems];
+  const createNoteItems = (title: string, type: Standard['restrictionType']): ListItem[] =>
+    createSectionItems(
+      title,
+      notes
+        .filter((note) => note.restrictionType === type)
+        .map((note) => <NoteRow key={note.id} note={note} />),
+    );
+  // Whatever decides the verdict comes before the rest.
+  return [
+    ...createNoteItems('Some grades are prohibited', 'gradeDependent'),
+    ...(verdict === 'incomplete'
+      ? [...uncheckedItems, ...lineItems]
+      : [...lineItems, ...uncheckedItems]),
+    ...createNoteItems('Specifications', 'specification'),
+  ];
 }
 
 export function createLabelItems(assessment: SafetyAssessment): ListItem[] {

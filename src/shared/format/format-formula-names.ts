@@ -1,4 +1,5 @@
 import type { Formula } from '../formulation/records/formula';
+import { joinNames } from './join-names';
 
 type NamedTrial = Pick<Formula, 'name' | 'trialNumber'>;
 
@@ -13,6 +14,5 @@ export function formatFormulaName({ name, trialNumber }: NamedTrial): string {
 export function formatFormulaNames(formulas: readonly NamedTrial[]): string {
   const names = formulas.slice(0, MAX_NAMED_COUNT).map(formatFormulaName);
   if (formulas.length > MAX_NAMED_COUNT) names.push(`${formulas.length - MAX_NAMED_COUNT} more`);
-  const lastName = names.pop() ?? '';
-  return names.length > 0 ? `${names.join(', ')} and ${lastName}` : lastName;
+  return joinNames(names);
 }

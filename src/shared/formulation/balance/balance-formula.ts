@@ -1,5 +1,5 @@
 import { RefusalError } from '../../refusal-error';
-import type { Composition } from '../composition';
+import { hasAromatics, type Composition } from '../composition';
 import { buildConstraints, type BalanceOptions } from './build-constraints';
 import { describeObstacle } from './describe-obstacle';
 import { solveParts } from './solve-parts';
@@ -11,6 +11,14 @@ import { solveParts } from './solve-parts';
 export function balanceFormula(composition: Composition, options: BalanceOptions): number[] {
   const constraints = buildConstraints(composition, options);
   const parts = solveParts(composition.formula, constraints);
-  if (!parts) throw new RefusalError(describeObstacle(composition, constraints, options));
-  return parts;
+  if (parts && !removesAllMaterials(composition, parts)) return parts;
+  throw new RefusalError(describeObstacle(composition, constraints, options));
+}
+
+/** Giving every part to an accord without materials meets any constraint, and leaves no perfume. */
+function removesAllMaterials(composition: Composition, parts: number[]): boolean {
+  return (
+    hasAromatics(composition) &&
+    composition.rows.every((row, index) => row.neatShare === 0 || parts[index] === 0)
+  );
 }

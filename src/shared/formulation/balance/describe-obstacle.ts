@@ -1,3 +1,4 @@
+import { joinNames } from '../../format/join-names';
 import type { Composition } from '../composition';
 import type { Formula } from '../records/formula';
 import { TARGET_KEY_BY_TIER, type TierTargets } from '../records/settings';
@@ -100,8 +101,4 @@ function findBlockingLockNames(
     if (solveUnlocked(lockedRows.slice(0, count))) return names.slice(0, count);
   }
   return names;
-}
-
-function joinNames(names: string[]): string {
-  return names.length > 1 ? `${names.slice(0, -1).join(', ')} and ${names.at(-1)}` : names.join('');
 }

@@ -8,7 +8,9 @@ import { solveLeastChange } from './solve-least-change';
 /** Keeps a solver result of 3.9999999999 from being rounded down to 3.999999. */
 const BINARY_ERROR_MILLIONTHS = 1e-3;
 /** An upper bound on how far the solver's relaxation moves one row. */
-const SOLVER_ERROR_PARTS = 2e-7;
+const RELAXATION_ERROR_PARTS = 2e-7;
+/** The solver skips rotations by angles below about 1e-8, which limits its precision. */
+const SOLVER_RELATIVE_ERROR = 1e-7;
 
 interface FreeRow {
   index: number;
@@ -87,12 +89,13 @@ function isMet(
   if (isExclusion(constraint)) return false;
 
   const largestCoefficient = largestIndex === undefined ? 0 : (coefficients[largestIndex] ?? 0);
-  const tolerance = sumBy(
-    coefficients,
-    (coefficient) =>
-      Math.max(0, largestCoefficient - coefficient) / MILLIONTHS_PER_PART +
-      (Math.abs(coefficient) + Math.abs(largestCoefficient)) * SOLVER_ERROR_PARTS,
-  );
+  const tolerance = sumBy([...coefficients.entries()], ([index, coefficient]) => {
+    const magnitude = Math.abs(coefficient);
+    const roundingError = Math.max(0, largestCoefficient - coefficient) / MILLIONTHS_PER_PART;
+    const relaxationError = (magnitude + Math.abs(largestCoefficient)) * RELAXATION_ERROR_PARTS;
+    const solverError = magnitude * (parts[index] ?? 0) * SOLVER_RELATIVE_ERROR;
+    return roundingError + relaxationError + solverError;
+  });
   return value <= bound + tolerance;
 }
 

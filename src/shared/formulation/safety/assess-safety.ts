@@ -3,7 +3,7 @@ import { calculateBatch } from '../batch';
 import type { Composition } from '../composition';
 import type { Material } from '../records/material';
 import { findAllergenLinks, findStandardLinks, isMaterialChecked } from './material-links';
-import { findLimitLinks, type SafetyLimit } from './safety-limits';
+import { findLimitLinks, getStandardLimit, type SafetyLimit } from './safety-limits';
 import type { Allergen, SafetyTables, Standard } from './safety-tables';
 import { listContributions, sumLevels, type Level, type LevelSource } from './sum-levels';
 
@@ -48,7 +48,7 @@ export function assessSafety(composition: Composition, tables: SafetyTables): Sa
   const verdictUnlessOver = uncheckedMaterials.length > 0 ? 'incomplete' : 'within';
   const specifications = listContributions(materialLevels, (material) =>
     findStandardLinks(material, tables),
-  ).filter(({ entry }) => entry.restrictionType === 'specification');
+  ).filter(({ entry }) => !getStandardLimit(entry));
   const allergens = sumLevels(
     listContributions(materialLevels, (material) => findAllergenLinks(material, tables)),
   ).filter(({ levelPercent }) => exceedsLimit(levelPercent, LABEL_THRESHOLD_PERCENT));

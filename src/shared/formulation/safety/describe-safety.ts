@@ -9,11 +9,9 @@ export const SCREENING_NOTICE =
 const MAX_DECIMALS = 6;
 
 export function describeVerdict(assessment: SafetyAssessment, format: NumberFormatter): string {
-  const { verdict, lines, uncheckedMaterials } = assessment;
+  const { verdict, lines } = assessment;
   if (verdict === 'within') return 'Within limits';
-  if (verdict === 'incomplete') {
-    return `Incomplete: ${format.formatCount(uncheckedMaterials.length, 'material')} not checked`;
-  }
+  if (verdict === 'incomplete') return 'Check incomplete';
   const exceededLines = lines.filter((line) => line.isExceeded);
   if (exceededLines.some((line) => line.kind !== 'substance')) {
     return `${format.formatCount(exceededLines.length, 'limit')} exceeded`;
@@ -29,8 +27,11 @@ export function describeVerdict(assessment: SafetyAssessment, format: NumberForm
 export function describeStrength(assessment: SafetyAssessment, format: NumberFormatter): string {
   const { maxConcentratePercent, concentratePercent, uncheckedMaterials } = assessment;
   if (maxConcentratePercent === 0)
-    return 'It holds a prohibited substance, so no strength will do.';
-  const subject = uncheckedMaterials.length > 0 ? 'The checked materials are within' : 'Within';
+    return 'It holds a prohibited substance, so it is over at any strength.';
+  const subject =
+    uncheckedMaterials.length > 0
+      ? `${format.formatCount(uncheckedMaterials.length, 'material is', 'materials are')} not checked. What is known stays within`
+      : 'Within';
   const range =
     maxConcentratePercent === 100
       ? 'at any strength'
@@ -56,10 +57,14 @@ function getStrengthDecimals({
   maxConcentratePercent,
   concentratePercent,
 }: SafetyAssessment): number {
-  if (maxConcentratePercent < 1) {
-    return Math.min(MAX_DECIMALS, 1 - Math.floor(Math.log10(maxConcentratePercent)));
-  }
+  if (maxConcentratePercent < 1) return getSignificantDecimals(maxConcentratePercent, 2);
   return Math.abs(maxConcentratePercent - concentratePercent) < 0.2 ? 2 : 1;
+}
+
+/** The decimals, from 2 to 6, that show `digitCount` significant digits of `value`. */
+function getSignificantDecimals(value: number, digitCount: number): number {
+  const decimals = digitCount - 1 - Math.floor(Math.log10(value));
+  return Math.min(MAX_DECIMALS, Math.max(2, decimals));
 }
 
 /** "0.6% (IFRA and EU)", "Prohibited (EU)". */
@@ -69,10 +74,14 @@ export function describeLimit(limit: SafetyLimit, format: NumberFormatter): stri
   return `${figure} (${limit.authority})`;
 }
 
-/** "Lemon Oil 0.31% · Litsea Oil 0.54%". */
+/** "Litsea Oil 0.541% · Lemon Oil 0.031%": all to the third significant digit of the largest. */
 export function describeSources(sources: SafetyLine['sources'], format: NumberFormatter): string {
+  const decimals = getSignificantDecimals(sources[0]?.levelPercent ?? 1, 3);
   return sources
-    .map(({ material, levelPercent }) => `${material.name} ${format.formatAmount(levelPercent)}%`)
+    .map(
+      ({ material, levelPercent }) =>
+        `${material.name} ${format.formatNumber(levelPercent, decimals)}%`,
+    )
     .join(' · ');
 }
 

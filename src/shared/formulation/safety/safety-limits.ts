@@ -35,16 +35,17 @@ const GROUP_LIMITS: Record<SumGroupId, Omit<SafetyLimit, 'id'>> = {
   },
 };
 
-/** Returns the lower of the IFRA and EU figures, or `undefined` for a specification. */
+/** Returns the lower of the IFRA and EU figures, or `undefined` when there is neither. */
 export function getStandardLimit(standard: Standard): SafetyLimit | undefined {
-  if (standard.restrictionType === 'specification') return undefined;
   const { id, name, conditions, ifraLimitPercent = Infinity, euLimitPercent = Infinity } = standard;
+  const limitPercent = Math.min(ifraLimitPercent, euLimitPercent);
+  if (limitPercent === Infinity) return undefined;
   const lowerAuthority = ifraLimitPercent < euLimitPercent ? 'IFRA' : 'EU';
   return {
     id,
     name,
     kind: 'substance',
-    limitPercent: Math.min(ifraLimitPercent, euLimitPercent),
+    limitPercent,
     authority: ifraLimitPercent === euLimitPercent ? 'IFRA and EU' : lowerAuthority,
     conditions,
   };

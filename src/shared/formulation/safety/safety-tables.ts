@@ -13,9 +13,11 @@ export interface Standard {
   casNumbers: string[];
   /**
    * `naturalContributionLimit` limits constituents and prohibits direct addition.
-   * `specification` has no figure, only `conditions`.
+   * `specification` and `gradeDependent` have no figure, only `conditions`; the latter prohibits
+   * some grades, which a CAS number does not tell apart.
    */
-  restrictionType: 'limit' | 'prohibited' | 'naturalContributionLimit' | 'specification';
+  restrictionType:
+    'limit' | 'prohibited' | 'naturalContributionLimit' | 'specification' | 'gradeDependent';
   ifraLimitPercent?: number;
   euLimitPercent?: number;
   sumGroupId?: SumGroupId;
