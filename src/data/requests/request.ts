@@ -36,6 +36,18 @@ export interface BackupImportRequest {
   file: PickedFile;
 }
 
+export interface ImportReviewRequest {
+  kind: 'importReview';
+  text: string;
+  /** Absent for pasted text. */
+  fileName?: string;
+}
+
 /** What one route hands to another when it does not fit in a URL. */
 export type RouteRequest =
-  PickerRequest | NewMaterialRequest | SubstanceRequest | ReferenceOilRequest | BackupImportRequest;
+  | PickerRequest
+  | NewMaterialRequest
+  | SubstanceRequest
+  | ReferenceOilRequest
+  | BackupImportRequest
+  | ImportReviewRequest;

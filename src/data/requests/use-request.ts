@@ -9,6 +9,7 @@ const PATHNAME_BY_KIND = {
   substance: '/materials/substances',
   referenceOil: '/materials/reference-oils',
   backupImport: '/backup-import',
+  importReview: '/import/review',
 } as const;
 
 /** Returns the function that stores a request and opens the route that serves it. */

@@ -1,16 +1,12 @@
 import { assertWithinLimit } from '@/data/workspace/assert-within-limit';
 import { roundParts, sumBy } from '@/shared/formulation/arithmetic';
-import type { ComposedRow, Composition } from '@/shared/formulation/composition';
-import {
-  SOLVENT_PROPERTIES,
-  SOLVENTS,
-  type Solvent,
-  type Tier,
-} from '@/shared/formulation/vocabulary';
+import type { Composition } from '@/shared/formulation/composition';
+import { expandAccord } from '@/shared/formulation/expand-accord';
+import { SOLVENT_PROPERTIES, type Solvent, type Tier } from '@/shared/formulation/vocabulary';
 
 export interface ExportRow {
   name: string;
-  casNumber: string;
+  casNumber?: string;
   /** Absent on a solvent row. */
   tier?: Tier;
   parts: number;
@@ -18,76 +14,25 @@ export interface ExportRow {
   diluent: Solvent;
 }
 
-type SolventFractions = Partial<Record<Solvent, number>>;
-
-const NEAT = { dilutionPercent: 100, diluent: 'Alcohol96' } as const;
-
-/** Returns the formula's rows, with each accord replaced by its neat materials and its solvents. */
-export function listExportRows({ rows, formula }: Composition): ExportRow[] {
-  const fractionsByAccord = new Map<Composition, SolventFractions>();
-  const exportRows = rows.flatMap((row): ExportRow[] => {
-    const { parts, dilutionPercent, diluent } = row.item;
-    if (!row.accord) {
-      const tier = 'tier' in row.item ? row.item.tier : undefined;
-      const casNumber = row.material?.casNumber ?? '';
-      const dilution = tier ? { dilutionPercent, diluent } : NEAT;
-      return [{ name: row.name, casNumber, tier, parts, ...dilution }];
+/** Returns the formula's rows, each accord as its own rows. Refuses more than import accepts. */
+export function listExportRows({ rows, formula, neatMaterials }: Composition): ExportRow[] {
+  const materialsById = new Map(neatMaterials.map(({ material }) => [material.id, material]));
+  const stocks = rows.flatMap((row) =>
+    row.accord ? expandAccord(row, formula.partsBasis) : [row.item],
+  );
+  assertWithinLimit('rowsPerFormula', stocks.length);
+  return stocks.map((stock) => {
+    const { parts, dilutionPercent, diluent } = stock;
+    if ('solvent' in stock) {
+      return { name: SOLVENT_PROPERTIES[stock.solvent].name, parts, dilutionPercent: 100, diluent };
     }
-    const materialRows = row.components.map(({ material, tier, neatPartsPerPart }) => ({
-      ...NEAT,
-      name: material.name,
-      casNumber: material.casNumber,
-      tier,
-      parts: roundParts(parts * neatPartsPerPart),
-    }));
-    const fractions = getRowSolventFractions(row, fractionsByAccord);
-    const solventRows = SOLVENTS.filter((solvent) => fractions[solvent]).map((solvent) => {
-      const { name, specificGravity } = SOLVENT_PROPERTIES[solvent];
-      const mass = parts * row.massPerPart * (fractions[solvent] ?? 0);
-      const solventParts = formula.partsBasis === 'volume' ? mass / specificGravity : mass;
-      return { ...NEAT, name, casNumber: '', parts: roundParts(solventParts) };
-    });
-    return [...materialRows, ...solventRows];
+    const material = 'materialId' in stock && materialsById.get(stock.materialId);
+    if (!material) throw new Error(`Formula ${formula.id} has a row without a neat material`);
+    const { name, casNumber } = material;
+    return { name, casNumber, tier: stock.tier, parts, dilutionPercent, diluent };
   });
-  assertWithinLimit('rowsPerFormula', exportRows.length);
-  return exportRows;
 }
 
 export function sumExportParts(rows: ExportRow[]): number {
   return roundParts(sumBy(rows, (row) => row.parts));
-}
-
-/** Returns the mass fraction of each solvent in the row as poured. */
-function getRowSolventFractions(
-  { item, accord }: ComposedRow,
-  fractionsByAccord: Map<Composition, SolventFractions>,
-): SolventFractions {
-  const strength = item.dilutionPercent / 100;
-  const fractions: SolventFractions = { [item.diluent]: 1 - strength };
-  if ('solvent' in item) addFractions(fractions, { [item.solvent]: 1 }, strength);
-  if (accord) addFractions(fractions, getSolventFractions(accord, fractionsByAccord), strength);
-  return fractions;
-}
-
-/** Each accord is summed once, so accords that reuse one another cost linear time. */
-function getSolventFractions(
-  accord: Composition,
-  fractionsByAccord: Map<Composition, SolventFractions>,
-): SolventFractions {
-  const cachedFractions = fractionsByAccord.get(accord);
-  if (cachedFractions) return cachedFractions;
-  const fractions: SolventFractions = {};
-  const totalMass = sumBy(accord.rows, (row) => row.item.parts * row.massPerPart);
-  for (const row of accord.rows.filter(({ item }) => item.parts > 0)) {
-    const weight = (row.item.parts * row.massPerPart) / totalMass;
-    addFractions(fractions, getRowSolventFractions(row, fractionsByAccord), weight);
-  }
-  fractionsByAccord.set(accord, fractions);
-  return fractions;
-}
-
-function addFractions(target: SolventFractions, source: SolventFractions, weight: number): void {
-  for (const solvent of SOLVENTS) {
-    target[solvent] = (target[solvent] ?? 0) + (source[solvent] ?? 0) * weight;
-  }
 }

@@ -1,0 +1,1 @@
+export { ExportMaterialsSheet as default } from '@/features/export/export-materials-sheet';

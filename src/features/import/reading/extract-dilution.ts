@@ -1,0 +1,89 @@
+import { NUMBER_SOURCE } from './parse-number';
+import type { RawRow } from './raw-import';
+import { SOLVENT_SOURCE, UNSUPPORTED_DILUENT_SOURCE } from './solvents';
+
+type Dilution = Pick<RawRow, 'dilutionText' | 'diluentText'>;
+
+/** `text` is what is left of the input. */
+type Extraction = Dilution & { text: string };
+
+const DILUENT_SOURCE = String.raw`(?:${SOLVENT_SOURCE}|${UNSUPPORTED_DILUENT_SOURCE})(?: ?9\d ?[%°])?(?![a-z])\.?`;
+const PREFIX_SOURCE = String.raw`@|\bat\b|\bdil(?:ution|uted|\.)?(?: to| at|:)?`;
+const SUFFIX_SOURCE = String.raw`(?:dil(?:ution|uted)?|sol(?:ution|n)?|w\/w)(?![a-z])\.?`;
+
+const PERCENT_PHRASE_PATTERN = new RegExp(
+  String.raw`(${PREFIX_SOURCE})? ?(?<![\d.,<>])(${NUMBER_SOURCE}) ?%(?: ?(${SUFFIX_SOURCE}))?` +
+    String.raw`(?:[ ,/)(]{0,3}((?:in|en|dans) )?(${DILUENT_SOURCE})| in ([a-z]+(?: [a-z]+)?))?`,
+  'gi',
+);
+const EDGE_PERCENT_PATTERN = new RegExp(
+  String.raw`^[([]?(${NUMBER_SOURCE}) ?%[)\]]?|[([]?(?<![\d.,<>])(${NUMBER_SOURCE}) ?%[)\]]?(?=(?: \([^()]*\))?$)`,
+);
+const TRAILING_DILUENT_PATTERN = new RegExp(String.raw` \(?in (${DILUENT_SOURCE})\)?$`, 'i');
+const NEAT_PATTERN = /[ ,]+[([]?(?:neat|undiluted)[)\]]?$/i;
+
+export function hasLetters(text: string): boolean {
+  return /\p{L}/u.test(text);
+}
+
+/** Removes the separators and spaces around a name. */
+export function trimSeparators(text: string): string {
+  return text
+    .replace(/\s+/g, ' ')
+    .replace(/^[ \-–—:=,;|→]+|[ \-–—:=,;|→([]+$/g, '')
+    .trim();
+}
+
+function removeRange(text: string, startIndex: number, endIndex: number): string {
+  const removedText = text.slice(startIndex, endIndex);
+  let before = text.slice(0, startIndex);
+  let after = text.slice(endIndex);
+  if (removedText.includes(')')) before = before.replace(/\( ?$/, '');
+  if (removedText.includes('(')) after = after.replace(/^ ?\)/, '');
+  return `${before} ${after}`.replace(/[([] *[)\]]/, ' ').replace(/ +/g, ' ');
+}
+
+/** Extracts a percentage that words mark as a dilution: "10% in DPG", "@ 10%", "10% solution". */
+export function extractMarkedDilution(text: string): Extraction {
+  if (!text.includes('%')) return { text };
+  for (const match of text.matchAll(PERCENT_PHRASE_PATTERN)) {
+    const [phrase, prefix, dilutionText, suffix, preposition, knownDiluent, otherDiluent] = match;
+    // In "80% ethanol" the percentage is the solvent's amount.
+    const isDiluentNamed = knownDiluent && (preposition || hasLetters(text.slice(0, match.index)));
+    if (prefix || suffix || isDiluentNamed || otherDiluent) {
+      return {
+        text: removeRange(text, match.index, match.index + phrase.length),
+        dilutionText,
+        diluentText: knownDiluent?.replace(/\.$/, '') ?? otherDiluent,
+      };
+    }
+  }
+  return { text };
+}
+
+/** Extracts the dilution from a name that holds no amount: "Ambroxan (10%)", "10% Ambroxan". */
+export function extractNameDilution(name: string): Extraction {
+  const marked = extractMarkedDilution(name);
+  let text = trimSeparators(marked.text);
+  let { dilutionText } = marked;
+
+  const [diluentPhrase = '', diluentText = marked.diluentText] =
+    TRAILING_DILUENT_PATTERN.exec(text) ?? [];
+  text = text.slice(0, text.length - diluentPhrase.length);
+
+  const edgeMatch = dilutionText === undefined ? EDGE_PERCENT_PATTERN.exec(text) : null;
+  if (edgeMatch) {
+    dilutionText = edgeMatch[1] ?? edgeMatch[2];
+    text = removeRange(text, edgeMatch.index, edgeMatch.index + edgeMatch[0].length);
+  }
+  const cleanText = trimSeparators(text).replace(TRAILING_DILUENT_PATTERN, '');
+  return { text: cleanText.replace(NEAT_PATTERN, ''), dilutionText, diluentText };
+}
+
+/** Reads a dilution cell: "10", "10%", "10% in DPG", "neat". */
+export function readDilutionCell(cell: string): Dilution {
+  if (/^(?:neat|pure?|undiluted|[-–—]*|n\/?a|none)$/i.test(cell)) return {};
+  const { text, ...dilution } = extractMarkedDilution(`dilution ${cell}`);
+  const isWhollyRead = dilution.dilutionText !== undefined && text.trim() === '';
+  return isWhollyRead ? dilution : { dilutionText: cell.replace(/\s?%$/, '') };
+}

@@ -1,0 +1,44 @@
+import { assertWithinLimit } from '@/data/workspace/assert-within-limit';
+import { sumBy } from '@/shared/formulation/arithmetic';
+import { RefusalError } from '@/shared/refusal-error';
+import type { Draft } from './draft';
+import type { DecimalSeparator } from './parse-number';
+import { readRawImport } from './read-raw-import';
+import { settleFormula } from './settle-formula';
+import { settleMaterial } from './settle-material';
+import { settleSeparator } from './settle-separator';
+import type { ColumnRole } from './table/column-roles';
+
+/** The user's answers that change how the text is read. */
+export interface ReadingOptions {
+  columnRoles?: ColumnRole[];
+  decimalSeparator?: DecimalSeparator;
+}
+
+/** Throws `RefusalError` when `text` holds nothing to import or is past a size limit. */
+export function readImport(text: string, options: ReadingOptions = {}): Draft {
+  assertWithinLimit('importFileBytes', text.length);
+  const rawImport = readRawImport(text, options.columnRoles);
+  const { formulas, materials, columns, areColumnsInferred } = rawImport;
+  if (formulas.length + materials.length === 0 && !options.columnRoles) {
+    throw new RefusalError('There are no formulas or materials in this, only headings.');
+  }
+  assertWithinLimit('formulas', formulas.length);
+  assertWithinLimit(
+    'rowsPerWorkspace',
+    sumBy(formulas, ({ rows }) => rows.length),
+  );
+  for (const { rows } of formulas) assertWithinLimit('rowsPerFormula', rows.length);
+
+  const { separator, ambiguousText } = settleSeparator({
+    ...rawImport,
+    decimalSeparator: options.decimalSeparator ?? rawImport.decimalSeparator,
+  });
+  return {
+    formulas: formulas.map((formula, index) => settleFormula(formula, String(index), separator)),
+    materials: materials.map((material) => settleMaterial(material, columns ?? [], separator)),
+    columns,
+    areColumnsInferred,
+    ambiguousText,
+  };
+}

@@ -1,0 +1,117 @@
+import Papa from 'papaparse';
+import { unescapeCell } from '@/shared/format/spreadsheet-text';
+import { RefusalError } from '@/shared/refusal-error';
+import { parseNumber } from '../parse-number';
+import { splitQuantity } from '../units';
+import { findColumnRole } from './column-roles';
+
+export interface Table {
+  /** The rows above the header. */
+  titleRows: string[][];
+  /** Empty when the table has no header row. */
+  headers: string[];
+  rows: string[][];
+}
+
+/** Columns that are aligned with spaces. */
+const SPACES = '  ';
+const DELIMITERS = ['\t', ';', ',', '|', SPACES];
+const HEADER_SEARCH_LENGTH = 8000;
+const MAX_NUMBER_CELL_LENGTH = 30;
+
+function cleanCell(cell: string, delimiter: string): string {
+  const text = delimiter === '|' ? cell.replace(/\*\*|`/g, '') : cell;
+  return unescapeCell(text.replace(/\u00a0/g, ' ').trim());
+}
+
+function splitRows(text: string, delimiter: string): { rows: string[][]; hasOpenQuote: boolean } {
+  // Only spreadsheets quote their cells; in typed text a quotation mark is just a character.
+  const isTyped = delimiter === '|' || delimiter === SPACES;
+  const { data, errors } = isTyped
+    ? { data: splitTypedRows(text, delimiter), errors: [] }
+    : Papa.parse<string[]>(text.replace(new RegExp(`(?<=^|${delimiter}) +"`, 'gm'), '"'), {
+        delimiter,
+        newline: '\n',
+      });
+  const rows = data
+    .map((cells) => cells.map((cell) => cleanCell(cell, delimiter)))
+    .filter((cells) => cells.some((cell) => !/^[-=:+_ ]*$/.test(cell)));
+  return { rows, hasOpenQuote: errors.some(({ type }) => type === 'Quotes') };
+}
+
+function splitTypedRows(text: string, delimiter: string): string[][] {
+  return text.split('\n').map((line) =>
+    delimiter === SPACES
+      ? line.trim().split(/ {2,}/)
+      : line
+          .trim()
+          .replace(/^\||\|$/g, '')
+          .split(/(?<!\\)\|/)
+          .map((cell) => cell.replace(/\\\|/g, '|')),
+  );
+}
+
+export function isNumberCell(cell: string): boolean {
+  if (cell.length > MAX_NUMBER_CELL_LENGTH) return false;
+  return parseNumber(splitQuantity(cell).text, '.') !== undefined;
+}
+
+/** Returns how many headers are recognized, or 0 when `cells` is not a header row. */
+export function scoreHeaderRow(cells: string[]): number {
+  const roles = cells.map(findColumnRole).filter((role) => role !== 'ignored');
+  if (roles.length === 0 || cells.some((cell) => isNumberCell(cell) && !/^\d$/.test(cell)))
+    return 0;
+  const isHeader = new Set(roles).size >= 2 || (roles[0] === 'name' && cells.length > 1);
+  return isHeader ? roles.length : 0;
+}
+
+function findHeader(text: string, delimiter: string): { index: number; score: number } {
+  const { rows } = splitRows(text.slice(0, HEADER_SEARCH_LENGTH), delimiter);
+  const scores = rows.map(scoreHeaderRow);
+  const score = Math.max(0, ...scores);
+  // A title row such as "Name, Green cologne" scores 1, so the first fuller header outranks it.
+  const index = scores.findIndex((rowScore) => rowScore >= Math.min(score, 2));
+  const isLoneHeader = score === 1 && (rows[index] ?? []).filter(Boolean).length < 2;
+  return { index, score: isLoneHeader ? 0 : score };
+}
+
+/** Finds the delimiter and header row at which the most headers are recognized. */
+export function findHeadedTable(text: string): Table | undefined {
+  const [best] = DELIMITERS.map((delimiter) => ({
+    delimiter,
+    ...findHeader(text, delimiter),
+  })).sort((first, second) => second.score - first.score);
+  if (!best || best.score === 0) return undefined;
+  const { rows, hasOpenQuote } = splitRows(text, best.delimiter);
+  const headers = rows[best.index] ?? [];
+  const bodyRows = rows.slice(best.index + 1);
+  // Typed rows under a header, or space-aligned rows with blank cells, are read line by line.
+  const fullRowCount = bodyRows.filter((cells) => cells.length === headers.length).length;
+  if (best.delimiter === SPACES && fullRowCount < bodyRows.length - 1) return undefined;
+  if (
+    bodyRows.length > 0 &&
+    bodyRows.every((cells) => cells.length === 1 && / \d/.test(cells[0] ?? ''))
+  ) {
+    return undefined;
+  }
+  if (hasOpenQuote) {
+    throw new RefusalError(
+      'A cell has a quotation mark (") that is never closed, so the rows after it run together. Remove it, or save the sheet as CSV again.',
+    );
+  }
+  return { titleRows: rows.slice(0, best.index), headers, rows: bodyRows };
+}
+
+/** Returns the rows of a spreadsheet without a header: most have several cells, one a number. */
+export function findHeaderlessRows(text: string): string[][] | undefined {
+  // In "Hedione 0,5" the comma is no delimiter; in "Hedione,0.5" it is.
+  const delimiters = DELIMITERS.filter(
+    (delimiter) => delimiter !== ',' || /[^\d\s],["\d,]/.test(text),
+  );
+  return delimiters
+    .map((delimiter) => splitRows(text, delimiter))
+    .find(({ rows, hasOpenQuote }) => {
+      const dataRows = rows.filter((cells) => cells.length > 1 && cells.some(isNumberCell));
+      return !hasOpenQuote && dataRows.length > rows.length / 2;
+    })?.rows;
+}

@@ -1,0 +1,17 @@
+import type { RawMaterial, TableColumn } from '../raw-import';
+
+/** Returns the row's non-empty cells by role. Several notes columns are joined. */
+export function readCells(row: string[], columns: TableColumn[]): RawMaterial['cells'] {
+  const cells: RawMaterial['cells'] = {};
+  for (const [index, { role }] of columns.entries()) {
+    const cell = row[index];
+    if (!cell) continue;
+    cells[role] = role === 'notes' && cells.notes ? `${cells.notes}\n${cell}` : cell;
+  }
+  return cells;
+}
+
+/** An unquoted delimiter inside a cell shifts the cells after it beyond the last column. */
+export function hasExtraCells(row: string[], columns: TableColumn[]): boolean {
+  return row.slice(columns.length).some(Boolean);
+}

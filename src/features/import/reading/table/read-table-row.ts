@@ -1,0 +1,54 @@
+import { extractNameDilution, readDilutionCell } from '../extract-dilution';
+import { findTier, isPlaceholder } from '../labels';
+import { parseSmallNumber } from '../parse-number';
+import type { RawMaterial, RawRow } from '../raw-import';
+
+type Cells = RawMaterial['cells'];
+
+/** A longer cell is refused as a name without being searched for a dilution. */
+const MAX_SEARCHED_NAME_LENGTH = 300;
+
+export function isExportedMaterial(cells: Cells): boolean {
+  return cells.rowType === 'Material';
+}
+
+/** Reads the name and its dilution, which may be in its own column or in the name. */
+export function readNameCells(
+  cells: Cells,
+): Pick<RawRow, 'name' | 'dilutionText' | 'diluentText' | 'fault'> {
+  const nameCell = cells.name ?? '';
+  const isVerbatim = isExportedMaterial(cells) || nameCell.length > MAX_SEARCHED_NAME_LENGTH;
+  const inName = isVerbatim ? { text: nameCell } : extractNameDilution(nameCell);
+  const inColumn = readDilutionCell(cells.dilution ?? '');
+  const [namePercent = 100, columnPercent = 100] = [inName, inColumn].map(({ dilutionText }) =>
+    dilutionText === undefined ? undefined : (parseSmallNumber(dilutionText) ?? NaN),
+  );
+  const hasTwoDilutions =
+    namePercent !== 100 && columnPercent !== 100 && namePercent !== columnPercent;
+  const diluentCell = isPlaceholder(cells.diluent ?? '') ? undefined : cells.diluent;
+  return {
+    name: inName.text,
+    dilutionText:
+      columnPercent === 100
+        ? (inName.dilutionText ?? inColumn.dilutionText)
+        : inColumn.dilutionText,
+    diluentText: diluentCell ?? inColumn.diluentText ?? inName.diluentText,
+    fault: hasTwoDilutions ? 'has two different dilutions' : undefined,
+  };
+}
+
+/** Reads every cell of a formula's row except its amount. */
+export function readTableRow(cells: Cells): Omit<RawRow, 'key' | 'sourceText'> {
+  const percent = readDilutionCell(cells.percent ?? '');
+  const nameFields = readNameCells(cells);
+  return {
+    ...nameFields,
+    diluentText: nameFields.diluentText ?? percent.diluentText,
+    percentText: percent.dilutionText,
+    shareText: cells.share?.replace(/\s?%$/, ''),
+    tier: cells.tier === undefined ? undefined : findTier(cells.tier),
+    casNumber: cells.cas,
+    note: isPlaceholder(cells.notes ?? '') ? undefined : cells.notes,
+    isMaterial: isExportedMaterial(cells),
+  };
+}

@@ -1,0 +1,117 @@
+import {
+  extractMarkedDilution,
+  extractNameDilution,
+  hasLetters,
+  trimSeparators,
+} from '../extract-dilution';
+import { findTier } from '../labels';
+import { NUMBER_SOURCE } from '../parse-number';
+import type { RawRow } from '../raw-import';
+import { findSolvent } from '../solvents';
+import { MAX_LINE_LENGTH } from './clean-lines';
+import { findAmount, type LineStyle, type Token } from './find-amount';
+
+export type ParsedLine = Omit<RawRow, 'key' | 'sourceText'> & { isAmountFirst?: boolean };
+
+const CAS_PATTERN = /[([]?(?:cas(?: no\.?|#|:)? ?)?\b(\d{2,7}-\d\d-\d)\b[)\]]?/i;
+const PERCENT_PATTERN = new RegExp(String.raw`^[\s\-–—:=,;|]*[([]?(${NUMBER_SOURCE}) ?%[)\]]?`);
+const TRAILING_PERCENT_PATTERN = new RegExp(
+  String.raw`[([]?(?<![\d.,])(${NUMBER_SOURCE}) ?%[)\]]?$`,
+);
+const SENTENCE_PATTERN =
+  /\b(?:it|this|my|was|is|are|you|we|then|hours?|days|weeks?|months?|years?)\b|^(?:add|dilute|mix|use|let|makes?|posted|page)\b|\b(?:to|at|for|of|about|around|than|or|on|by)$/i;
+const UNREAD_NUMBER_PATTERN = /\d ?[/:] ?\d|\d ?[-–—,;] \p{L}|[<>~≈]|\d(?:g|mg|ml)\b/iu;
+const MAX_NAME_WORD_COUNT = 10;
+
+/** Reads one line as a row. A line that is not a row has no `amount`. */
+export function parseLine(lineText: string, style: LineStyle): ParsedLine {
+  if (lineText.length > MAX_LINE_LENGTH) return { name: '' };
+  const casNumber = CAS_PATTERN.exec(lineText)?.[1];
+  const { text, ...markedDilution } = extractMarkedDilution(lineText.replace(CAS_PATTERN, ' '));
+  const token = findAmount(text.trim(), style);
+  if (!token) {
+    const name = trimSeparators(text.replace(/[-–—:(]? *\b(?:traces?|q\.?s)\b.*/i, ''));
+    return { name, casNumber, ...markedDilution };
+  }
+
+  const isAmountFirst = !hasLetters(token.before);
+  const { nameText, percentTexts, remark } = isAmountFirst
+    ? splitAmountFirst(token)
+    : splitAmountLast(token);
+  const { text: name, ...nameDilution } = extractNameDilution(nameText);
+  if (isSentence(name)) return { name: lineText };
+
+  const dilutionTexts = [markedDilution.dilutionText ?? [], nameDilution.dilutionText ?? []].flat();
+  // Beside an amount in percent, or before a second percentage, a percentage is no share.
+  const percentText = token.unit === '%' ? undefined : percentTexts.pop();
+  dilutionTexts.push(...percentTexts);
+  const tier = findTier(remark);
+  const remarkDiluent = /^(?:in )?(.*)/i.exec(remark)?.[1] ?? '';
+  const hasRemarkDiluent = findSolvent(remarkDiluent) !== undefined;
+  const hasUnreadNumber =
+    dilutionTexts.length > 1 ||
+    UNREAD_NUMBER_PATTERN.test(name.replace(/\(.*\)/, '')) ||
+    /%|\d:\d|^[\d.,]+$/.test(remark) ||
+    (isAmountFirst && /\d$/.test(trimSeparators(token.before)));
+  return {
+    name,
+    amount: { text: token.text, unit: token.unit },
+    dilutionText: dilutionTexts[0],
+    diluentText:
+      markedDilution.diluentText ??
+      nameDilution.diluentText ??
+      (hasRemarkDiluent ? remarkDiluent : undefined),
+    percentText,
+    tier,
+    casNumber,
+    note: tier || hasRemarkDiluent ? undefined : remark,
+    fault: hasUnreadNumber ? 'has another number that could not be read' : undefined,
+    isAmountFirst,
+  };
+}
+
+function isSentence(name: string): boolean {
+  const bareName = name.replace(/\(.*\)/, '').trim();
+  return SENTENCE_PATTERN.test(bareName) || bareName.split(' ').length > MAX_NAME_WORD_COUNT;
+}
+
+interface LineSegments {
+  nameText: string;
+  /** The percentages after the amount, in order. */
+  percentTexts: string[];
+  remark: string;
+}
+
+function takeLeadingPercents(text: string): { percentTexts: string[]; remainder: string } {
+  const [phrase, percentText] = PERCENT_PATTERN.exec(text) ?? [];
+  if (!phrase || !percentText) return { percentTexts: [], remainder: text };
+  const { percentTexts, remainder } = takeLeadingPercents(text.slice(phrase.length));
+  return { percentTexts: [percentText, ...percentTexts], remainder };
+}
+
+function getTextAfter({ after, isEnclosed }: Token): string {
+  return isEnclosed ? after.replace(/^ ?[)\]]/, '') : after;
+}
+
+function cleanRemark(text: string): string {
+  return trimSeparators(text.replace(/^\s*(?:\/\/|#)/, '')).replace(/^[([]([^()]*)[)\]]$/, '$1');
+}
+
+function splitAmountLast(token: Token): LineSegments {
+  const { percentTexts, remainder } = takeLeadingPercents(getTextAfter(token));
+  return { nameText: token.before, percentTexts, remark: cleanRemark(remainder) };
+}
+
+function splitAmountFirst(token: Token): LineSegments {
+  const { percentTexts, remainder } = takeLeadingPercents(`${token.before} ${getTextAfter(token)}`);
+  const [, body = '', remark = ''] =
+    /^(.*?)(?: (?:[-–—#]|\/\/) (\D.*)| ([([](?:top|heart|middle|base)(?: note)?[)\]]))?$/i
+      .exec(trimSeparators(remainder).replace(/^(?:of|de|x) /i, ''))
+      ?.filter(Boolean) ?? [];
+  const [phrase = '', trailingPercentText] = TRAILING_PERCENT_PATTERN.exec(body) ?? [];
+  return {
+    nameText: body.slice(0, body.length - phrase.length),
+    percentTexts: trailingPercentText ? [...percentTexts, trailingPercentText] : percentTexts,
+    remark: cleanRemark(remark),
+  };
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import type { Material } from '@/shared/formulation/records/material';
+import { ListCard } from '@/shared/ui/card';
+import { ListRow } from '@/shared/ui/list-row';
+import { RadioRow } from '@/shared/ui/radio-row';
+
+interface MatchChoiceProps {
+  matchedMaterial?: Material;
+  suggestedMaterial?: Material;
+  /** `null` creates a material. */
+  value: Material | null;
+  onChange(material: Material | null): void;
+  onBrowse(): void;
+}
+
+export function MatchChoice({
+  matchedMaterial,
+  suggestedMaterial,
+  value,
+  onChange,
+  onBrowse,
+}: MatchChoiceProps): ReactElement {
+  const material = matchedMaterial ?? suggestedMaterial;
+  return (
+    <ListCard>
+      {material && (
+        <RadioRow
+          title={material.name}
+          subtitle={matchedMaterial ? undefined : 'Similar name, so check that it is the same'}
+          isSelected={value?.id === material.id}
+          onPress={() => onChange(material)}
+        />
+      )}
+      <RadioRow
+        title="Add as a new material"
+        isSelected={value === null}
+        onPress={() => onChange(null)}
+      />
+      <ListRow title="Choose another material" onPress={onBrowse} />
+    </ListCard>
+  );
+}
