@@ -11,8 +11,11 @@ export function createIntegerSchema(minimum: number, maximum: number): z.ZodNumb
   return createRangeSchema(minimum, maximum).int({ error: 'Enter a whole number' });
 }
 
+// SQLite's bindings cut a text value at its first NUL character.
+const storableTextSchema = z.string().regex(/^[^\0]*$/, { error: 'Remove the hidden character' });
+
 export function createTextSchema(maxLength: number): z.ZodString {
-  return z.string().max(maxLength, { error: `Use at most ${maxLength} characters` });
+  return storableTextSchema.max(maxLength, { error: `Use at most ${maxLength} characters` });
 }
 
 export function createNameSchema(maxLength: number): z.ZodString {
@@ -21,6 +24,6 @@ export function createNameSchema(maxLength: number): z.ZodString {
 
 export const NOTES_MAX_LENGTH = 2000;
 
-export const idSchema = z.string().min(1).max(200);
+export const idSchema = storableTextSchema.min(1).max(200);
 export const timestampSchema = z.iso.datetime({ offset: true });
 export const dilutionPercentSchema = createRangeSchema(0.001, 100);
