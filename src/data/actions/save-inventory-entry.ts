@@ -1,22 +1,14 @@
-import {
-  inventoryEntrySchema,
-  type InventoryEntry,
-} from '@/shared/formulation/records/inventory-entry';
-import { parseRecord } from '@/shared/formulation/records/parse-record';
+import type { InventoryEntry } from '@/shared/formulation/records/inventory-entry';
 import { RefusalError } from '@/shared/refusal-error';
-import { upsertInventoryEntry } from '../repositories/inventory-repository';
 import { commitChange } from '../workspace/commit-change';
 import type { Workspace } from '../workspace/workspace';
+import { writeInventoryEntries } from '../workspace/write-inventory-entries';
 
 export function saveInventoryEntry(workspace: Workspace, entry: InventoryEntry): void {
-  commitChange(workspace, ({ database, materialsById, inventoryByMaterialId }) => {
-    if (!materialsById.has(entry.materialId)) {
+  commitChange(workspace, (state) => {
+    if (!state.materialsById.has(entry.materialId)) {
       throw new RefusalError('This material has been deleted');
     }
-    const validEntry = parseRecord(inventoryEntrySchema, entry);
-    upsertInventoryEntry(database, validEntry);
-    return {
-      inventoryByMaterialId: new Map(inventoryByMaterialId).set(entry.materialId, validEntry),
-    };
+    return { inventoryByMaterialId: writeInventoryEntries(state, [entry]) };
   });
 }

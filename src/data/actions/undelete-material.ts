@@ -1,6 +1,6 @@
-import { upsertInventoryEntry } from '../repositories/inventory-repository';
 import { commitChange } from '../workspace/commit-change';
 import type { Workspace } from '../workspace/workspace';
+import { writeInventoryEntries } from '../workspace/write-inventory-entries';
 import { writeMaterials } from '../workspace/write-materials';
 import type { DeletedMaterial } from './delete-material';
 
@@ -17,13 +17,9 @@ export function undeleteMaterial(
       pairingIds.splice(index, 0, material.id);
       return { ...pairedMaterial, pairingIds };
     });
-    const materialsById = writeMaterials(state, [material, ...pairedMaterials]);
-    if (!inventoryEntry) return { materialsById };
-
-    upsertInventoryEntry(state.database, inventoryEntry);
     return {
-      materialsById,
-      inventoryByMaterialId: new Map(state.inventoryByMaterialId).set(material.id, inventoryEntry),
+      materialsById: writeMaterials(state, [material, ...pairedMaterials]),
+      inventoryByMaterialId: writeInventoryEntries(state, inventoryEntry ? [inventoryEntry] : []),
     };
   });
 }

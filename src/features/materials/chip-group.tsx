@@ -1,14 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Row } from '@/shared/ui/layout';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '@/shared/theme/tokens';
 
 /** Chips that wrap. Their touch areas already space the lines. */
 export function ChipGroup({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <Row isWrapping style={styles.group}>
-      {children}
-    </Row>
-  );
+  return <View style={styles.group}>{children}</View>;
 }
 
-const styles = StyleSheet.create({ group: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+});

@@ -1,12 +1,17 @@
 import type { ReactElement } from 'react';
 import type { Material } from '@/shared/formulation/records/material';
+import type { TextVariant } from '@/shared/theme/typography';
 import { FAMILY_EMBLEMS, IconTile } from '@/shared/ui/icon-tile';
 import { Column, Row } from '@/shared/ui/layout';
 import { Tag } from '@/shared/ui/tag';
 import { Text } from '@/shared/ui/text';
 
-const MAX_TITLE_LENGTH = 18;
 const STATE_LABELS = { liquid: '', paste: 'Paste', solid: 'Solid' };
+
+function getTitleVariant({ length }: string): TextVariant {
+  if (length <= 16) return 'screenTitle';
+  return length <= 40 ? 'heading' : 'cardTitle';
+}
 
 export function MaterialHeading({ material }: { material: Material }): ReactElement {
   const { name, family, defaultTier, physicalState, casNumber, odorDescriptors } = material;
@@ -16,7 +21,7 @@ export function MaterialHeading({ material }: { material: Material }): ReactElem
       <Row gap="md">
         <IconTile emblem={FAMILY_EMBLEMS[family]} size={64} />
         <Column isFlexible>
-          <Text role="heading" variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'screenTitle'}>
+          <Text role="heading" variant={getTitleVariant(name)}>
             {name}
           </Text>
           <Text variant="secondary" color="textMuted">

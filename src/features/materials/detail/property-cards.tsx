@@ -12,7 +12,7 @@ import { useFormatter } from '@/shared/use-formatter';
 import { openMaterial } from '../open-material';
 
 export function PropertyCards({ material }: { material: Material }): ReactElement {
-  const { formatNumber } = useFormatter();
+  const { formatNumber, formatFixed } = useFormatter();
   const { defaultTier, ceilingPercent } = material;
   const color = TIER_COLOR_NAMES[defaultTier];
   return (
@@ -31,7 +31,7 @@ export function PropertyCards({ material }: { material: Material }): ReactElemen
       </Card>
       <Card>
         <Row gap="md" justify="space-between" isWrapping>
-          <Stat label="Specific gravity" value={formatNumber(material.specificGravity, 3)} />
+          <Stat label="Specific gravity" value={formatFixed(material.specificGravity, 3)} />
           <Stat label="Drop mass" value={`${formatNumber(material.dropMassMg, 1)} mg`} />
           <Stat
             label="Ceiling"

@@ -27,11 +27,13 @@ export function SafetySection({ material }: { material: Material }): ReactElemen
         isFurocoumarinFree={material.isFurocoumarinFree}
       />
       {constituents.length > 0 && (
-        <ListCard>
-          {constituents.map((constituent, index) => (
-            <ConstituentRow key={index} constituent={constituent} />
-          ))}
-        </ListCard>
+        <Section title="Constituents" detail="% by weight">
+          <ListCard>
+            {constituents.map((constituent, index) => (
+              <ConstituentRow key={index} constituent={constituent} />
+            ))}
+          </ListCard>
+        </Section>
       )}
       <Text variant="caption" color="textMuted">
         {SCREENING_NOTICE}

@@ -32,7 +32,7 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
     dialog: blockedAction ? (
       <Dialog
         title="Discard your changes?"
-        message="What you entered here has not been saved."
+        message="They have not been saved."
         actions={[
           { label: 'Discard', variant: 'danger', onPress: () => discardChanges(blockedAction) },
         ]}

@@ -64,8 +64,8 @@ export function ConstituentFields({ form }: { form: MaterialForm }): ReactElemen
     <Section title="Constituents" detail={fields.length > 0 ? '% by weight' : undefined}>
       <ListCard>
         {fields.map(({ id, name, casNumber }, index) => (
-          <Row key={id} style={styles.row}>
-            <Column isFlexible>
+          <Row key={id} gap="xs" style={styles.row}>
+            <Column isFlexible style={styles.field}>
               <FormDecimalRow
                 control={control}
                 name={`constituents.${index}.massPercent`}
@@ -118,4 +118,8 @@ function CheckStatus({ form: { control } }: { form: MaterialForm }): ReactElemen
   return isMaterialChecked(identity) ? null : <NotCheckedBanner />;
 }
 
-const styles = StyleSheet.create({ row: { gap: 0, paddingRight: SPACING.xs } });
+const styles = StyleSheet.create({
+  row: { paddingRight: SPACING.xs },
+  // The remove button takes the place of the field's own right padding.
+  field: { marginRight: -SPACING.lg },
+});

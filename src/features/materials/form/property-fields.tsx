@@ -17,7 +17,7 @@ const PROPERTY_ROWS: { name: PropertyName; label: string; hint: string; unit?: s
   { name: 'impactWeight', label: 'Odour impact', hint: '0.1 is faint, 10 overwhelms' },
   { name: 'specificGravity', label: 'Specific gravity', hint: 'Grams per millilitre' },
   { name: 'dropMassMg', label: 'Drop mass', hint: 'One drop, neat', unit: 'mg' },
-  { name: 'ceilingPercent', label: 'Ceiling', hint: 'Most of a concentrate', unit: '%' },
+  { name: 'ceilingPercent', label: 'Ceiling', hint: 'Highest share of a formula', unit: '%' },
 ];
 const TIER_PROPERTY_NAMES = [
   'volatilityIndex',

@@ -109,6 +109,7 @@ function Picker({ request }: { request: PickerRequest }): ReactElement {
         />
       )}
       {tab === 'Solvents' && <SolventChoices selection={selection} />}
+      {selection.dialog}
     </Screen>
   );
 }

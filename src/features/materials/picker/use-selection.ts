@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { PickerRequest } from '@/data/requests/request';
 import type { FormulaItem, ItemSource } from '@/shared/formulation/records/formula-item';
 import type { Material } from '@/shared/formulation/records/material';
 import { goBack } from '@/shared/ui/go-back';
+import { useDiscardGuard } from '../fields/use-discard-guard';
 import type { RowState } from '../list/catalog-row';
 import { useRunOnce } from '../use-run-once';
 
@@ -11,6 +12,8 @@ export interface Selection {
   sources: ItemSource[];
   getRowState(source: ItemSource): RowState;
   confirm(): void;
+  /** Asks before a selection is abandoned; for the caller to render. */
+  dialog: ReactElement | null;
 }
 
 export function getMaterialSource({ id, defaultTier }: Material): ItemSource {
@@ -26,14 +29,16 @@ function getSourceKey(source: ItemSource): string {
 export function useSelection(request: PickerRequest, items: readonly FormulaItem[]): Selection {
   const [sources, setSources] = useState<ItemSource[]>([]);
   const runOnce = useRunOnce();
+  const discardGuard = useDiscardGuard(sources.length > 0);
   const selectedKeys = new Set(sources.map(getSourceKey));
   const formulaKeys = new Set(items.map(getSourceKey));
 
   function answer(pickedSources: ItemSource[]): void {
     runOnce(() => {
-      const isAccepted = request.onPick(pickedSources);
-      if (isAccepted) goBack();
-      return isAccepted;
+      if (!request.onPick(pickedSources)) return false;
+      discardGuard.markSaved();
+      goBack();
+      return true;
     });
   }
 
@@ -52,5 +57,6 @@ export function useSelection(request: PickerRequest, items: readonly FormulaItem
       onPress: () => (request.allowsMultiple ? toggle(source) : answer([source])),
     }),
     confirm: () => answer(sources),
+    dialog: discardGuard.dialog,
   };
 }

@@ -55,7 +55,7 @@ export function ShelfScreen({ material }: { material: Material }): ReactElement 
           control={control}
           name="stockGrams"
           label="In stock"
-          hint="Neat weight. Blank if you don’t track it"
+          hint="Neat weight"
           unit="g"
         />
       </ListCard>
@@ -66,7 +66,7 @@ export function ShelfScreen({ material }: { material: Material }): ReactElement 
             control={control}
             name="priceGrams"
             label="Quantity"
-            hint="Neat weight that it bought"
+            hint="Neat weight for that price"
             unit="g"
           />
         </ListCard>
@@ -77,7 +77,7 @@ export function ShelfScreen({ material }: { material: Material }): ReactElement 
             control={control}
             name="usualDilutionPercent"
             label="Usual dilution"
-            hint="New rows start here. 100% is neat"
+            hint="New rows start with it"
             unit="%"
           />
           <Controller

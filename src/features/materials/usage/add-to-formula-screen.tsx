@@ -53,7 +53,7 @@ export function AddToFormulaScreen({ material }: { material: Material }): ReactE
         emptyState={
           <EmptyState
             title="No formulas yet"
-            message={`Start one, then add ${material.name} to it.`}
+            message="Start a formula, then add this material to it."
           >
             <Button label="New formula" onPress={() => router.push('/sheets/new-formula')} />
           </EmptyState>
