@@ -1,5 +1,5 @@
 import type { NumberFormatter } from '../../format/number-formatter';
-import { exceedsLimit, roundHalfUp } from '../arithmetic';
+import { roundHalfUp } from '../arithmetic';
 import type { SafetyAssessment, SafetyLine } from './assess-safety';
 import type { SafetyLimit } from './safety-limits';
 
@@ -47,8 +47,8 @@ export function describeStrength(assessment: SafetyAssessment, format: NumberFor
 export function formatMaxStrength(assessment: SafetyAssessment, format: NumberFormatter): string {
   const { maxConcentratePercent } = assessment;
   const decimals = getStrengthDecimals(assessment);
-  const nearest = roundHalfUp(maxConcentratePercent, decimals);
-  const shown = exceedsLimit(nearest, maxConcentratePercent) ? nearest - 10 ** -decimals : nearest;
+  const scale = 10 ** decimals;
+  const shown = Math.floor(roundHalfUp(maxConcentratePercent * scale, MAX_DECIMALS)) / scale;
   return `${format.formatNumber(shown, decimals)}%`;
 }
 

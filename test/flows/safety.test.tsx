@@ -1,0 +1,230 @@
+import { screen } from 'expo-router/testing-library';
+import { buildFormula } from '@test/builders';
+import { fillField, pressControl, renderApp } from '@test/render-app';
+import { buildPerfume, BY_WEIGHT_AT_20_PERCENT, SAFETY_MATERIALS } from '@test/safety-fixtures';
+import { selectFamilyTrials } from '@/data/repositories/formula-repository';
+
+const SAFETY_URL = '/formulas/perfume/safety';
+const EDITOR_URL = '/formulas/perfume';
+
+const citralPerfume = buildPerfume([
+  { materialId: 'lemongrass', parts: 2.5 },
+  { materialId: 'litsea', parts: 2.5 },
+]);
+const topHeavyPerfume = buildFormula(
+  'perfume',
+  [
+    { materialId: 'dihydromyrcenol', parts: 50 },
+    { materialId: 'hedione', parts: 25 },
+    { materialId: 'galaxolide', parts: 25 },
+  ],
+  BY_WEIGHT_AT_20_PERCENT,
+);
+
+const buildPerfumeWith = (materialId, parts = 1) => buildPerfume([{ materialId, parts }]);
+const getParts = (formula) => formula.items.map(({ parts }) => Number(parts.toFixed(4)));
+
+function renderPerfume(url, ...formulas) {
+  return renderApp(url, { materials: SAFETY_MATERIALS, formulas });
+}
+
+describe('the verdict', () => {
+  test('is over, with the highest strength, when two oils add up past a limit', async () => {
+    await renderPerfume(SAFETY_URL, citralPerfume);
+    expect(screen.getByRole('heading', { name: '1 substance over its limit' })).toBeVisible();
+    expect(
+      screen.getByText(/up to 16.9% concentrate by weight. This batch holds 20%/),
+    ).toBeVisible();
+  });
+
+  test('is within limits when every material is checked and nothing is over', async () => {
+    await renderPerfume(SAFETY_URL, buildPerfumeWith('eugenol'));
+    expect(screen.getByRole('heading', { name: 'Within limits' })).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Bring within limits' })).toBeNull();
+  });
+
+  test('is incomplete while a material is unknown', async () => {
+    await renderPerfume(SAFETY_URL, buildPerfumeWith('house-base'));
+    expect(screen.getByRole('heading', { name: 'Check incomplete' })).toBeVisible();
+  });
+
+  test('is headed by the highest strength at Pure Concentrate', async () => {
+    await renderPerfume(SAFETY_URL, { ...citralPerfume, batchMode: 'bottle', grade: 'Pure' });
+    expect(screen.getByRole('heading', { name: '16.9%' })).toBeVisible();
+    expect(screen.getByText('3.55% of 0.6%')).toBeVisible();
+  });
+
+  test('names the amendment and category, and is not a certificate', async () => {
+    await renderPerfume(SAFETY_URL, citralPerfume);
+    expect(screen.getByText(/IFRA 51st Amendment, category 4.*not a certificate/)).toBeVisible();
+  });
+
+  test('is blocked without a material', async () => {
+    await renderPerfume(SAFETY_URL, buildFormula('perfume'));
+    expect(screen.getByText('Add at least one material')).toBeVisible();
+  });
+
+  test.each([SAFETY_URL, '/sheets/balance?formulaId=perfume'])(
+    'at %s is not found for an unknown formula',
+    async (url) => {
+      await renderPerfume(url);
+      expect(screen.getByText('Formula not found')).toBeOnTheScreen();
+    },
+  );
+});
+
+describe('the limits', () => {
+  test('show the level, the limit, who sets it and the materials inside an accord', async () => {
+    const accord = buildFormula('accord', [{ materialId: 'lemongrass' }, { materialId: 'litsea' }]);
+    const formula = buildPerfume([{ accordFormulaId: 'accord', parts: 10, dilutionPercent: 50 }]);
+    await renderPerfume(SAFETY_URL, accord, formula);
+    expect(screen.getByText('0.71% of 0.6%')).toBeVisible();
+    expect(screen.getByText('Over the IFRA and EU limit')).toBeVisible();
+    expect(screen.getByText('lemongrass 0.365% · litsea 0.345%')).toBeVisible();
+  });
+
+  test.each([
+    ['lilial', 'Banned in EU cosmetics'],
+    ['safrole', /May not be added as such/],
+    ['linalool', /Use fresh, unoxidised stock/],
+    ['birch-tar', /The crude oil is prohibited/],
+    ['oakmoss-absolute', 'Oakmoss and treemoss together'],
+  ])('explain %s in plain words', async (materialId, text) => {
+    await renderPerfume(SAFETY_URL, buildPerfumeWith(materialId));
+    expect(screen.getByText(text)).toBeVisible();
+  });
+
+  test('lead from an unchecked material to the form that completes the check', async () => {
+    await renderPerfume(SAFETY_URL, buildPerfumeWith('house-base'));
+    await pressControl(/house-base/);
+    fillField('CAS number', '24851-98-7');
+    await pressControl(/Single aroma chemical/, 'switch');
+    await pressControl('Save material');
+    expect(await screen.findByRole('heading', { name: 'Within limits' })).toBeVisible();
+  });
+});
+
+describe('the allergen label', () => {
+  test('is copied in descending order', async () => {
+    const formula = buildPerfume([{ materialId: 'eugenol' }, { materialId: 'litsea', parts: 2 }]);
+    const { services } = await renderPerfume(SAFETY_URL, formula);
+    await pressControl('Allergen label', 'radio');
+    await pressControl('Copy label');
+    expect(services.device.clipboardText).toBe('Citral, Eugenol');
+  });
+
+  test('lists the naturals to confirm with the supplier', async () => {
+    await renderPerfume(SAFETY_URL, buildPerfumeWith('patchouli'));
+    await pressControl('Allergen label', 'radio');
+    expect(screen.getByRole('button', { name: 'Patchouli Oil' })).toBeVisible();
+  });
+
+  test('has nothing to copy without allergens', async () => {
+    await renderPerfume(SAFETY_URL, buildPerfume([]));
+    await pressControl('Allergen label', 'radio');
+    expect(screen.getByText(/No known EU allergen is above 0.001%/)).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Copy label' })).toBeNull();
+  });
+
+  test('is preselected for the PDF by the export button', async () => {
+    await renderPerfume(SAFETY_URL, citralPerfume);
+    await pressControl('Export safety summary');
+    expect(screen.getByRole('switch', { name: /Safety summary/ })).toBeChecked();
+  });
+});
+
+describe('a formula that is over', () => {
+  test('is flagged on the Safety button of the editor', async () => {
+    await renderPerfume(EDITOR_URL, citralPerfume);
+    expect(screen.getByRole('button', { name: 'Safety, over a limit' })).toBeVisible();
+  });
+
+  test('has a banner on Batch that leads to Safety', async () => {
+    await renderPerfume('/formulas/perfume/batch', citralPerfume);
+    expect(screen.getByText('1 substance over its limit')).toBeVisible();
+    await pressControl('Review');
+    expect(screen.getPathname()).toBe(SAFETY_URL);
+  });
+
+  test('opens Balance from Safety with only the safety switch on', async () => {
+    await renderPerfume(SAFETY_URL, citralPerfume);
+    await pressControl('Bring within limits');
+    expect(screen.getAllByRole('switch', { checked: true })).toEqual([
+      screen.getByRole('switch', { name: 'Safety limits' }),
+    ]);
+  });
+
+  test('is within limits after Apply', async () => {
+    await renderPerfume(SAFETY_URL, citralPerfume);
+    await pressControl('Bring within limits');
+    await pressControl('Apply');
+    expect(screen.getByRole('heading', { name: 'Within limits' })).toBeVisible();
+  });
+});
+
+describe('Balance', () => {
+  async function openBalance(formula) {
+    const app = await renderPerfume(EDITOR_URL, formula);
+    await pressControl('Balance');
+    return app;
+  }
+
+  test('previews the changes without saving them', async () => {
+    const { readFormula } = await openBalance(topHeavyPerfume);
+    expect(screen.getByLabelText('Dihydromyrcenol, from 50.00 to 30.00')).toBeOnTheScreen();
+    expect(getParts(readFormula('perfume'))).toEqual([50, 25, 25]);
+  });
+
+  test('applies them as one undo step', async () => {
+    const { readFormula } = await openBalance(topHeavyPerfume);
+    await pressControl('Apply');
+    expect(getParts(readFormula('perfume'))).toEqual([30, 35, 35]);
+    await pressControl('Undo');
+    expect(getParts(readFormula('perfume'))).toEqual([50, 25, 25]);
+  });
+
+  test('saves them as the next trial and opens it', async () => {
+    const { database, readFormula } = await openBalance(topHeavyPerfume);
+    await pressControl('Save as trial 2');
+    const trials = selectFamilyTrials(database, 'perfume');
+    expect(trials.map(({ id }) => getParts(readFormula(id)))).toEqual([
+      [50, 25, 25],
+      [30, 35, 35],
+    ]);
+    expect(screen.getPathname()).toBe(`/formulas/${trials[1].id}`);
+  });
+
+  test('stays open and changes nothing when the write fails', async () => {
+    const { services, readFormula } = await openBalance(topHeavyPerfume);
+    services.databaseDriver.failNextWrite();
+    await pressControl('Apply');
+    expect(screen.getPathname()).toBe('/sheets/balance');
+    expect(getParts(readFormula('perfume'))).toEqual([50, 25, 25]);
+  });
+
+  test('has nothing to change once the only unmet switch is off', async () => {
+    await openBalance(topHeavyPerfume);
+    await pressControl('Tier targets', 'switch');
+    expect(screen.getByText('There is nothing to change.')).toBeOnTheScreen();
+  });
+
+  test('offers to normalize a formula that fits but for its total', async () => {
+    const formula = buildFormula('perfume', [{ materialId: 'filler', parts: 7 }]);
+    const { readFormula } = await openBalance(formula);
+    await pressControl('Tier targets', 'switch');
+    await pressControl('Apply');
+    expect(getParts(readFormula('perfume'))).toEqual([100]);
+  });
+
+  test('marks a row that falls to zero', async () => {
+    await openBalance(buildPerfumeWith('lilial'));
+    await pressControl('Tier targets', 'switch');
+    expect(screen.getByLabelText(/^lilial, from/)).toHaveTextContent(/Falls to zero/);
+  });
+
+  test('names the obstacle and cannot be applied without a solution', async () => {
+    await openBalance(citralPerfume);
+    expect(screen.getByText(/has no Top or Base material/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Apply' })).toBeNull();
+  });
+});
