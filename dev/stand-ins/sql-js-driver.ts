@@ -1,4 +1,4 @@
-import type { Database as SqlJsDatabase, SqlJsStatic } from 'sql.js';
+import type { Database as SqlJsDatabase, SqlJsStatic, Statement } from 'sql.js';
 import type { Database, DatabaseDriver, SqlValue } from '@/shared/database-driver';
 
 export interface SqlJsDriver extends DatabaseDriver {
@@ -20,18 +20,17 @@ export function createSqlJsDriver(sqlJs: SqlJsStatic): SqlJsDriver {
 
   function getHandle(fileName: string): SqlJsDatabase {
     const file = requireFile(fileName);
-    const handle = file instanceof sqlJs.Database ? file : new sqlJs.Database(file.slice());
+    if (file instanceof sqlJs.Database) return file;
+    const handle = new sqlJs.Database(file.slice());
+    // Throws for a file that is not a database, which export() could not turn back into bytes.
+    handle.exec('PRAGMA user_version');
     files.set(fileName, handle);
     return handle;
   }
 
   function readBytes(fileName: string): Uint8Array {
     const file = requireFile(fileName);
-    if (!(file instanceof sqlJs.Database)) return file;
-    const bytes = file.export();
-    // export() reopens the database, which resets the connection's pragmas.
-    file.exec('PRAGMA foreign_keys = ON');
-    return bytes;
+    return file instanceof sqlJs.Database ? file.export() : file;
   }
 
   function deleteFile(fileName: string): void {
@@ -65,6 +64,7 @@ export function createSqlJsDriver(sqlJs: SqlJsStatic): SqlJsDriver {
 }
 
 function createConnection(getHandle: () => SqlJsDatabase): Database {
+  const statementsByHandle = new WeakMap<SqlJsDatabase, Map<string, Statement>>();
   let isClosed = false;
 
   function requireHandle(): SqlJsDatabase {
@@ -83,9 +83,22 @@ function createConnection(getHandle: () => SqlJsDatabase): Database {
     }
   }
 
+  /** Reuses prepared statements, as the device's driver does. */
+  function run(sql: string, parameters?: SqlValue[]): void {
+    const handle = requireHandle();
+    const statementsBySql = statementsByHandle.get(handle) ?? new Map<string, Statement>();
+    const statement = statementsBySql.get(sql) ?? handle.prepare(sql);
+    statementsByHandle.set(handle, statementsBySql.set(sql, statement));
+    try {
+      statement.run(parameters);
+    } finally {
+      statement.reset();
+    }
+  }
+
   return {
     execute: (sql) => void requireHandle().exec(sql),
-    run: (sql, parameters) => void getAll(sql, parameters),
+    run,
     getAll,
     getFirst: <Row>(sql: string, parameters?: SqlValue[]) => getAll<Row>(sql, parameters)[0],
     getAllAsync: async (sql) => getAll(sql),

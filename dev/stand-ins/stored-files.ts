@@ -53,7 +53,7 @@ export function persistFiles(driver: SqlJsDriver): DatabaseDriver {
   let saveTimeout: ReturnType<typeof setTimeout> | undefined;
 
   function saveChangedFiles(): void {
-    // Reading a file would end its transaction. COMMIT and ROLLBACK schedule another save.
+    // A file cannot be read inside a transaction. COMMIT and ROLLBACK schedule another save.
     if (isInTransaction || changedFileNames.size === 0) return;
     void saveFiles(driver, [...changedFileNames]);
     changedFileNames.clear();

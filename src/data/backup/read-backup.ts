@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { batchRecordSchema, type BatchRecord } from '@/shared/formulation/records/batch-record';
 import { evaluationSchema, type Evaluation } from '@/shared/formulation/records/evaluation';
 import { formulaHeaderSchema, type Formula } from '@/shared/formulation/records/formula';
@@ -88,18 +88,21 @@ export function* readBackupInSteps(text: string): Steps<Backup> {
 }
 
 function* readSection<Value>(records: unknown[], section: Section<Value>): Steps<Value[]> {
-  const valuesByKey = new Map<string, Value>();
+  const schema = z.compile(section.schema);
+  const keys = new Set<string>();
+  const values: Value[] = [];
   for (let index = 0; index < records.length; index += 1) {
     const getLabel = (): string => section.getLabel(records[index], index);
-    const value = parseBackupRecord(section.schema, records[index], getLabel);
+    const value = parseBackupRecord(schema, records[index], getLabel);
     const key = section.getKey(value);
-    const fault = valuesByKey.has(key) ? 'it is in the backup twice' : section.findFault?.(value);
+    const fault = keys.has(key) ? 'it is in the backup twice' : section.findFault?.(value);
     if (fault) throw new RefusalError(`${getLabel()}: ${fault}.`);
-    valuesByKey.set(key, value);
+    keys.add(key);
+    values.push(value);
     section.onRead?.(value);
     if (index % RECORDS_PER_STEP === 0) yield index / records.length;
   }
-  return [...valuesByKey.values()];
+  return values;
 }
 
 function readMaterials(records: unknown[]): Steps<Material[]> {

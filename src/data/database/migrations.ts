@@ -47,13 +47,18 @@ export const MIGRATIONS: readonly string[] = [
     items TEXT NOT NULL
   ) STRICT;
 
-  -- Reverse indexes of formula_items. material_id may name a built-in, so it has no foreign key.
+  -- Reverse indexes of formula_items. This one has an entry per row, so it is a single b-tree: a
+  -- trigger stands in for the cascade, which would need a second. material_id may name a built-in.
   CREATE TABLE material_usages (
-    formula_id TEXT NOT NULL REFERENCES formulas ON DELETE CASCADE,
     material_id TEXT NOT NULL,
-    PRIMARY KEY (formula_id, material_id)
+    formula_id TEXT NOT NULL,
+    PRIMARY KEY (material_id, formula_id)
   ) STRICT, WITHOUT ROWID;
-  CREATE INDEX material_usages_by_material ON material_usages (material_id);
+  CREATE TRIGGER delete_material_usages BEFORE DELETE ON formulas BEGIN
+    DELETE FROM material_usages WHERE formula_id = old.id AND material_id IN (
+      SELECT value ->> 'materialId' FROM formula_items, json_each(items) WHERE formula_id = old.id
+    );
+  END;
 
   CREATE TABLE accord_usages (
     formula_id TEXT NOT NULL REFERENCES formulas ON DELETE CASCADE,

@@ -1,5 +1,10 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { backupDatabaseAsync, openDatabaseSync, type SQLiteDatabase } from 'expo-sqlite';
+import {
+  backupDatabaseAsync,
+  openDatabaseSync,
+  type SQLiteDatabase,
+  type SQLiteStatement,
+} from 'expo-sqlite';
 import type { Database, DatabaseDriver, SqlValue } from '@/shared/database-driver';
 
 /** expo-sqlite's default directory, on iOS and on Android. */
@@ -13,9 +18,15 @@ function openConnection(fileName: string): SQLiteDatabase {
 }
 
 function adaptConnection(connection: SQLiteDatabase): Database {
+  // An import runs each write thousands of times. Closing the connection finalizes the statements.
+  const statementsBySql = new Map<string, SQLiteStatement>();
   return {
     execute: (sql) => connection.execSync(sql),
-    run: (sql, parameters = []) => void connection.runSync(sql, parameters),
+    run(sql, parameters = []) {
+      const statement = statementsBySql.get(sql) ?? connection.prepareSync(sql);
+      statementsBySql.set(sql, statement);
+      statement.executeSync(parameters);
+    },
     getAll: (sql, parameters = []) => connection.getAllSync(sql, parameters),
     getFirst: <Row>(sql: string, parameters: SqlValue[] = []) =>
       connection.getFirstSync<Row>(sql, parameters) ?? undefined,

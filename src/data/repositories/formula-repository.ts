@@ -2,7 +2,7 @@ import type { Database } from '@/shared/database-driver';
 import { foldText } from '@/shared/format/fold-text';
 import type { Formula, FormulaHeader } from '@/shared/formulation/records/formula';
 import type { FormulaItem } from '@/shared/formulation/records/formula-item';
-import { replaceUsages } from './usage-repository';
+import { deleteOutdatedUsages, insertUsages } from './usage-repository';
 
 /** Enough of a formula to name it in a list. */
 export type FormulaSummary = Pick<Formula, 'id' | 'name' | 'trialNumber'>;
@@ -52,8 +52,15 @@ export function selectFormulaCounts(database: Database): FormulaCounts {
   return database.getFirst<FormulaCounts>(sql) ?? { formulaCount: 0, itemCount: 0 };
 }
 
-/** Writes a formula that is already validated. An upsert, because REPLACE would cascade. */
+/** Writes a formula that is already validated. */
 export function upsertFormula(database: Database, formula: Formula): void {
+  deleteOutdatedUsages(database, formula);
+  storeFormula(database, formula);
+}
+
+/** `upsertFormula` for a bulk load into empty tables, where no usage can be outdated. */
+export function storeFormula(database: Database, formula: Formula): void {
+  // An upsert, because REPLACE would cascade.
   database.run(
     `INSERT INTO formulas (id, created_at, name, search_name, root_id, parent_id, trial_number,
        carrier, bottle_ml, grade, parts_basis, target_total, batch_mode, batch_grams,
@@ -85,9 +92,9 @@ export function upsertFormula(database: Database, formula: Formula): void {
       formula.updatedAt,
     ],
   );
+  insertUsages(database, formula);
   database.run('REPLACE INTO formula_items VALUES (?, ?)', [
     formula.id,
     JSON.stringify(formula.items),
   ]);
-  replaceUsages(database, formula);
 }

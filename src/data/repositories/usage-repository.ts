@@ -39,23 +39,35 @@ export function selectUsageDepth(database: Database, accordId: string): number {
   return row?.depth ?? 0;
 }
 
-/** Brings the reverse indexes in line with `formula.items`; unchanged entries are not rewritten. */
-export function replaceUsages(database: Database, { id, items }: Formula): void {
-  const materialIds = items.flatMap((item) => ('materialId' in item ? item.materialId : []));
-  const accordIds = items.flatMap((item) =>
-    'accordFormulaId' in item ? item.accordFormulaId : [],
+/** Finds the material entries through the stored rows, so it runs before those are replaced. */
+export function deleteOutdatedUsages(database: Database, formula: Formula): void {
+  database.run(
+    `DELETE FROM material_usages WHERE formula_id = ?1 AND material_id IN (
+       SELECT value ->> 'materialId' FROM formula_items, json_each(items) WHERE formula_id = ?1
+     ) AND material_id NOT IN (SELECT value FROM json_each(?2))`,
+    [formula.id, serializeMaterialIds(formula)],
   );
-  for (const [table, column, usedIds] of [
-    ['material_usages', 'material_id', materialIds],
-    ['accord_usages', 'accord_id', accordIds],
-  ] as const) {
-    const parameters = [id, JSON.stringify(usedIds)];
-    database.run(
-      `DELETE FROM ${table} WHERE formula_id = ? AND ${column} NOT IN (SELECT value FROM json_each(?))`,
-      parameters,
-    );
-    database.run(`INSERT OR IGNORE INTO ${table} SELECT ?, value FROM json_each(?)`, parameters);
+  database.run('DELETE FROM accord_usages WHERE formula_id = ?', [formula.id]);
+}
+
+/** Adds the entries of `formula.items` that the reverse indexes lack. */
+export function insertUsages(database: Database, formula: Formula): void {
+  database.run('INSERT OR IGNORE INTO material_usages SELECT value, ? FROM json_each(?)', [
+    formula.id,
+    serializeMaterialIds(formula),
+  ]);
+  for (const { accordFormulaId } of formula.items.filter((item) => 'accordFormulaId' in item)) {
+    database.run('INSERT OR IGNORE INTO accord_usages VALUES (?, ?)', [
+      formula.id,
+      accordFormulaId,
+    ]);
   }
+}
+
+function serializeMaterialIds({ items }: Formula): string {
+  return JSON.stringify(
+    items.filter((item) => 'materialId' in item).map((item) => item.materialId),
+  );
 }
 
 export function selectMaterialUsageCount(database: Database, materialId: string): number {

@@ -34,8 +34,13 @@ export const formulaItemSchema = z
     solvent: z.enum(SOLVENTS).nullish(),
   })
   .transform((input, context): FormulaItem => {
-    const { materialId, tier, accordFormulaId, solvent, ...fields } = input;
-    if (materialId && tier && !accordFormulaId && !solvent) return { ...fields, materialId, tier };
+    const { id, formulaId, parts, locked, dilutionPercent, diluent } = input;
+    const { materialId, tier, accordFormulaId, solvent } = input;
+    // The common case is one literal: a backup has up to 300,000 rows, and a spread is slow.
+    if (materialId && tier && !accordFormulaId && !solvent) {
+      return { id, formulaId, parts, locked, dilutionPercent, diluent, materialId, tier };
+    }
+    const fields = { id, formulaId, parts, locked, dilutionPercent, diluent };
     if (accordFormulaId && !materialId && !solvent) return { ...fields, accordFormulaId };
     if (solvent && !materialId && !accordFormulaId) return { ...fields, solvent };
     context.addIssue('A row needs exactly one of: a material with its tier, an accord, a solvent');
