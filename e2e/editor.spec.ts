@@ -1,0 +1,34 @@
+import { expect } from '@playwright/test';
+import { test } from './support/test';
+
+const ROW_COUNT = 40;
+
+test('the return key reaches all 40 rows of a recycled list', async ({ page }) => {
+  await page.goto('/formulas/formula-1?workspace=typical');
+  await page
+    .getByLabel(/^Parts of/)
+    .first()
+    .click();
+
+  for (let index = 0; index < ROW_COUNT; index += 1) {
+    await page.keyboard.type('5');
+    await expect(page.locator('input:focus')).toHaveValue('5');
+    await expect(page.locator('input:focus')).toBeInViewport();
+    await page.keyboard.press('Enter');
+  }
+
+  await expect(page.getByRole('button', { name: /total 200\.00$/ })).toBeVisible();
+  await expect(page.locator('input:focus')).toHaveCount(0);
+});
+
+test('a clone of one of 30 trials is scrolled into view', async ({ page }) => {
+  await page.goto('/formulas/long-2?workspace=stress');
+  await page.getByRole('button', { name: 'Clone trial' }).click();
+  await expect(page.getByRole('checkbox', { name: 'Trial 31', checked: true })).toBeInViewport();
+});
+
+test('the ceiling count leads to a badge that is out of view', async ({ page }) => {
+  await page.goto('/formulas/ambre?workspace=sample');
+  await page.getByRole('button', { name: '1 over ceiling' }).click();
+  await expect(page.getByRole('button', { name: /^Clamp/ })).toBeInViewport();
+});
