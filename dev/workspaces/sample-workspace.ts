@@ -164,7 +164,7 @@ function createBatchRecords(now: Date): BatchRecord[] {
     const record = buildBatchRecord(formula, {
       ...catalog,
       finishedAt: subDays(now, 3).toISOString(),
-      deductions: [{ materialId: 'bergamot-fcf', grams: 1.348 }],
+      deductions: [{ materialId: 'bergamot-fcf', grams: 1.326 }],
     });
     record.steps.push(
       { type: 'pour', lineIndex: 3, pouredGrams: 0.71 },

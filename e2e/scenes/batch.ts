@@ -8,6 +8,7 @@ async function weighSmallBatch(page: Page) {
   await page.getByRole('radio', { name: 'Weigh a batch' }).click();
   await page.getByLabel('Finished mass').fill('2');
   await page.getByLabel('Finished mass').blur();
+  await page.getByText('Finished batch').scrollIntoViewIfNeeded();
 }
 
 export const scenes: Scene[] = [

@@ -17,6 +17,9 @@ import { TableRow } from './table-row';
 import type { TableLayout } from './use-table-layout';
 import { WeakerStockOffer } from './weaker-stock-offer';
 
+/** A longer name takes the row's full width. */
+const MAX_INLINE_NAME_LENGTH = 32;
+
 interface BatchLineRowProps {
   line: BatchLine;
   batch: Batch;
@@ -33,7 +36,7 @@ export function BatchLineRow({ layout, isShort, ...props }: BatchLineRowProps): 
   return (
     <Column gap="xs" justify="center" style={styles.row}>
       <TableRow
-        layout={layout}
+        layout={name.length > MAX_INLINE_NAME_LENGTH ? { ...layout, isStacked: true } : layout}
         accessibilityLabel={[name, ...cells, ...details].join(', ')}
         renderCell={({ isEmphasized, formatCell }) => (
           <Text
@@ -46,7 +49,7 @@ export function BatchLineRow({ layout, isShort, ...props }: BatchLineRowProps): 
         )}
       >
         <TierDot tier={'tier' in item ? item.tier : undefined} />
-        <Text variant="bodyMedium" isFlexible>
+        <Text variant="bodyMedium" isFlexible style={styles.name}>
           {name}
         </Text>
       </TableRow>
@@ -91,5 +94,6 @@ function useLineDetails(line: BatchLine): string[] {
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.lg, paddingVertical: 10 },
   indent: { paddingLeft: SPACING.lg, rowGap: 0 },
+  name: { minWidth: 0 },
   details: { flexShrink: 1 },
 });

@@ -21,7 +21,7 @@ export function WeighingInProgressBanner({ record }: { record: BatchRecord }): R
     <Banner
       icon={Weight}
       title={`Weighing in progress: ${lines.length - queue.length} of ${lines.length} done`}
-      message={`It keeps the amounts it started with, for ${describeBatchSize(record.formula, format)}.`}
+      message={`${describeBatchSize(record.formula, format)}. Later edits don't change it.`}
     />
   );
 }

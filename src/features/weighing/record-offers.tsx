@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import { router } from 'expo-router';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -12,6 +13,7 @@ import type { WeighingProgress } from '@/shared/formulation/weighing/weighing-pr
 import { ListCard } from '@/shared/ui/card';
 import { ListRow } from '@/shared/ui/list-row';
 import { useShowToast } from '@/shared/ui/toast-context';
+import { useFormatter } from '@/shared/use-formatter';
 
 interface RecordOffersProps {
   record: BatchRecord;
@@ -19,6 +21,7 @@ interface RecordOffersProps {
 }
 
 export function RecordOffers({ record, progress }: RecordOffersProps): ReactElement {
+  const { formatDate } = useFormatter();
   const runAction = useRunAction();
   const showToast = useShowToast();
   const { formulaId } = record;
@@ -36,7 +39,11 @@ export function RecordOffers({ record, progress }: RecordOffersProps): ReactElem
       <ListRow
         icon={Hourglass}
         title={maceration ? 'Edit maceration' : 'Start maceration'}
-        subtitle={maceration ? 'This trial has a start date' : 'Count the days until it is ready'}
+        subtitle={
+          maceration
+            ? `Counting from ${formatDate(parseISO(maceration.startDate))}`
+            : 'Count the days until it is ready'
+        }
         onPress={() => router.push({ pathname: '/sheets/maceration', params: { formulaId } })}
       />
       {canSaveAsPoured(progress) && (

@@ -76,7 +76,7 @@ export function BatchSizeBanner({ record, progress }: BatchSizeBannerProps): Rea
   if (!isScaled && !isOverflowing) return null;
 
   const size = formatFinalSize(record, progress, format);
-  const scaledTitle = `Scaled up × ${format.formatNumber(progress.scaleFactor, 3)}, to ${size}`;
+  const scaledTitle = `Scaled up to ${size} (× ${format.formatNumber(progress.scaleFactor, 3)})`;
   return (
     <Banner
       tone={isOverflowing ? 'warning' : 'neutral'}

@@ -52,14 +52,14 @@ export function WeighingHeader({ record, weighing }: WeighingHeaderProps): React
       />
       <Row gap="xs" style={styles.progress}>
         <Column gap="sm" isFlexible>
-          <Row>
+          <Row gap="xs">
             <Text variant="secondary" color="textMuted" numberOfLines={1} style={styles.name}>
               {record.formula.name}
             </Text>
             <Text variant="secondary" color="textMuted" style={styles.trial}>
-              Trial {record.formula.trialNumber}
+              · Trial {record.formula.trialNumber}
             </Text>
-            <Text variant="secondaryStrong" isTabular>
+            <Text variant="secondaryStrong" isTabular style={styles.position}>
               {currentLine ? `${currentLine.lineIndex + 1} of ${progress.lines.length}` : 'Done'}
             </Text>
           </Row>
@@ -114,6 +114,7 @@ function ProgressBar({ weighing }: { weighing: Weighing }): ReactElement {
 const styles = StyleSheet.create({
   progress: { paddingLeft: SPACING.lg, paddingRight: SPACING.sm, paddingBottom: SPACING.xs },
   name: { flexShrink: 1 },
-  trial: { flexGrow: 1 },
+  trial: { flexGrow: 1, flexShrink: 0 },
+  position: { flexShrink: 0, paddingLeft: SPACING.xs },
   segment: { height: 5, borderRadius: RADIUS.pill },
 });
