@@ -1,8 +1,11 @@
 const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
 const withAndroidSourceFiles = require('./with-android-source-files');
 
-// expo-sqlite keeps its databases in this directory of the "file" domain.
-const DATABASE_LOCATION = 'domain="file" path="SQLite"';
+// A transfer copies expo-sqlite's whole directory. A cloud backup leaves out the restore points in
+// it, because Android skips an app whose data exceeds 25 MB.
+const DIRECTORY = 'domain="file" path="SQLite"';
+const DATABASE = 'domain="file" path="SQLite/mouillette.db"';
+const WRITE_AHEAD_LOG = 'domain="file" path="SQLite/mouillette.db-wal"';
 
 // Android 8 and earlier cannot encrypt a backup end to end, and ignore `requireFlags`. One include
 // excludes everything else, and nothing exists at this path.
@@ -13,17 +16,19 @@ const ANDROID_8_RULES = `
 
 const ANDROID_9_RULES = `
 <full-backup-content>
-  <include ${DATABASE_LOCATION} requireFlags="clientSideEncryption" />
-  <include ${DATABASE_LOCATION} requireFlags="deviceToDeviceTransfer" />
+  <include ${DATABASE} requireFlags="clientSideEncryption" />
+  <include ${WRITE_AHEAD_LOG} requireFlags="clientSideEncryption" />
+  <include ${DIRECTORY} requireFlags="deviceToDeviceTransfer" />
 </full-backup-content>`;
 
 const ANDROID_12_RULES = `
 <data-extraction-rules>
   <cloud-backup disableIfNoEncryptionCapabilities="true">
-    <include ${DATABASE_LOCATION} />
+    <include ${DATABASE} />
+    <include ${WRITE_AHEAD_LOG} />
   </cloud-backup>
   <device-transfer>
-    <include ${DATABASE_LOCATION} />
+    <include ${DIRECTORY} />
   </device-transfer>
 </data-extraction-rules>`;
 

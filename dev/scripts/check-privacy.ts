@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { cpSync, readdirSync, readFileSync, symlinkSync } from 'node:fs';
 import { join, resolve } from 'node:path';
+import { DATABASE_FILE_NAME } from '@/data/database/open-database';
 import { mergePermissions } from './android-permissions';
 import { createTemporaryDirectory, runExpo } from './run-expo';
 
@@ -55,6 +56,13 @@ assert.match(
   readAndroidSource('main/res/xml/data_extraction_rules.xml'),
   /<cloud-backup disableIfNoEncryptionCapabilities="true">/,
 );
+for (const path of ['xml-v28/backup_rules.xml', 'xml/data_extraction_rules.xml']) {
+  const rules = readAndroidSource(`main/res/${path}`);
+  assert.ok(
+    rules.includes(`"SQLite/${DATABASE_FILE_NAME}"`),
+    `${path} omits ${DATABASE_FILE_NAME}`,
+  );
+}
 
 // iOS declares each permission as a usage description.
 const infoPlist = readFileSync(join(projectDirectory, 'ios/Mouillette/Info.plist'), 'utf8');
