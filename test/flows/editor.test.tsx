@@ -135,6 +135,17 @@ describe('rows', () => {
     ]);
   });
 
+  test('refuses by name an accord that would contain itself', async () => {
+    const formulas = [buildFormula('Chypre', [{ accordFormulaId: 'blend' }])];
+    const { readItems } = await renderEditor(DEFAULT_ROWS, {}, { formulas });
+    await pressControl('Add material');
+    await pressControl('Accords', 'radio');
+    await pressControl(/^Chypre/, 'checkbox');
+    await pressControl(/^Add 1/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/“blend” → “Chypre” → “blend”/);
+    expect(readItems()).toHaveLength(2);
+  });
+
   test('opens an accord row to show what it brings', async () => {
     await renderEditor([...DEFAULT_ROWS, { accordFormulaId: 'Spice', parts: 50 }]);
     await pressControl('Show what Spice brings');

@@ -7,5 +7,5 @@ export function formatShares(row: ComposedRow, { formatAmount }: NumberFormatter
   const neatShare = formatAmount(row.neatShare);
   return neatShare === share || 'solvent' in row.item
     ? `${share}%`
-    : `${share}% · ${neatShare}% neat`;
+    : `${share}% · ${neatShare}%\u00A0neat`;
 }

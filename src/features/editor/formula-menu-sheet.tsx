@@ -55,7 +55,7 @@ function FormulaMenu({ formula }: { formula: Formula }): ReactElement {
       title={formula.name}
       subtitle={`Trial ${formula.trialNumber} · normalizes to ${formatNumber(formula.targetTotal)} parts`}
     >
-      <Section title="Scale all" detail="Locked rows too">
+      <Section title="Scale all, locked rows too">
         <Row>
           {TARGET_TOTALS.map((total) => (
             <Button
@@ -77,7 +77,7 @@ function FormulaMenu({ formula }: { formula: Formula }): ReactElement {
         />
         <SwitchRow
           title="Mark as an accord"
-          subtitle="Ceilings and tier targets are judged in the formulas that use it"
+          subtitle="Ceilings and tier targets are judged where it is used"
           isOn={formula.isAccord}
           onChange={(isAccord) => runAction(updateFormulaFields, formulaId, { isAccord })}
         />

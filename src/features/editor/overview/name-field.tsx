@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { updateFormulaFields } from '@/data/actions/update-formula-fields';
 import { useRunAction } from '@/data/workspace/use-run-action';
 import { FORMULA_NAME_MAX_LENGTH, formulaHeaderSchema } from '@/shared/formulation/records/formula';
-import { MIN_TOUCH_SIZE } from '@/shared/theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '@/shared/theme/tokens';
 import { FieldError } from '@/shared/ui/field-frame';
 import { Input } from '@/shared/ui/input';
 import { useTextField } from '@/shared/ui/use-autosave-field';
@@ -43,4 +43,6 @@ export function NameField({ formulaId, name }: { formulaId: string; name: string
   );
 }
 
-const styles = StyleSheet.create({ input: { minHeight: MIN_TOUCH_SIZE } });
+const styles = StyleSheet.create({
+  input: { minHeight: MIN_TOUCH_SIZE, paddingBottom: SPACING.xs },
+});

@@ -42,7 +42,7 @@ export function DilutionSection({ item }: { item: FormulaItem }): ReactElement {
           />
         ))}
         <Chip
-          label={isOtherStrength ? `Other: ${formatNumber(dilutionPercent)}%` : 'Other'}
+          label={isOtherStrength ? `${formatNumber(dilutionPercent)}%` : 'Other'}
           isSelected={isOtherStrength}
           isFlexible
           onPress={() => setIsOtherOpen(true)}

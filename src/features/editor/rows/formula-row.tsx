@@ -4,16 +4,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/shared/theme/tokens';
 import { TextButton } from '@/shared/ui/button';
-import { Tag } from '@/shared/ui/tag';
-import { Text } from '@/shared/ui/text';
-import { Touchable } from '@/shared/ui/touchable';
+import { CardSegment } from '@/shared/ui/card';
 import { useFormatter } from '@/shared/use-formatter';
 import { formatShares } from '../format-shares';
-import { openRowSheet } from '../formula-links';
 import { CeilingBadge } from './ceiling-badge';
 import type { RowEntry } from './list-entries';
 import { LockButton } from './lock-button';
 import { PartsField } from './parts-field';
+import { RowLabel, SharesTextContext } from './row-label';
 import type { RowFocus } from './use-row-focus';
 
 interface FormulaRowProps {
@@ -22,87 +20,63 @@ interface FormulaRowProps {
   onToggleAccord(itemId: string): void;
 }
 
-// Each keystroke changes every row's share. The children take primitive props, so that only the
-// share's text renders again.
+// `entry` is new after every edit. The children take primitives, so an unchanged row skips them.
 export function FormulaRow({ entry, rowFocus, onToggleAccord }: FormulaRowProps): ReactElement {
   const formatter = useFormatter();
-  const { row, overCeilingMaterials, isOpen } = entry;
+  const { row, overCeilingMaterials, isOpen, isFirst, isLast } = entry;
   const { name } = row;
   const { id: itemId, formulaId, parts, locked, dilutionPercent } = row.item;
+  const isAccord = row.accord !== undefined;
+  const canOpen = isAccord && row.components.length > 0;
+  const identity = { formulaId, itemId, name };
+  const ceilingBadges =
+    overCeilingMaterials.length > 0 &&
+    overCeilingMaterials.map((material) => (
+      <CeilingBadge
+        key={material.id}
+        formulaId={formulaId}
+        material={material}
+        isInAccord={isAccord}
+      />
+    ));
+
   return (
-    <>
-      <View style={styles.line}>
-        <View style={styles.amount}>
-          <Touchable
-            accessibilityHint="Opens the row's options"
-            onPress={() => openRowSheet(formulaId, itemId)}
-            style={styles.label}
-          >
-            <View style={styles.title}>
-              <Text variant="bodyMedium" style={styles.name}>
-                {name}
-              </Text>
-              {dilutionPercent < 100 && (
-                <Tag label={`${formatter.formatNumber(dilutionPercent)}%`} />
-              )}
-            </View>
-            <Text variant="secondary" color="textMuted" isTabular>
-              {formatShares(row, formatter)}
-            </Text>
-          </Touchable>
-          <PartsField
-            key={itemId}
-            formulaId={formulaId}
-            itemId={itemId}
-            name={name}
-            parts={parts}
-            rowFocus={rowFocus}
-          />
+    <SharesTextContext value={formatShares(row, formatter)}>
+      <CardSegment isFirst={isFirst} isLast={isLast}>
+        <View style={styles.line}>
+          <View style={styles.amount}>
+            <RowLabel {...identity} dilutionPercent={dilutionPercent} />
+            <PartsField key={itemId} {...identity} parts={parts} rowFocus={rowFocus} />
+          </View>
+          <LockButton {...identity} isLocked={locked} />
         </View>
-        <LockButton formulaId={formulaId} itemId={itemId} name={name} isLocked={locked} />
-      </View>
-      {overCeilingMaterials.map((material) => (
-        <CeilingBadge
-          key={material.id}
-          formulaId={formulaId}
-          material={material}
-          isInAccord={row.accord !== undefined}
-        />
-      ))}
-      {row.accord && row.components.length > 0 && (
-        <View style={styles.disclosure}>
-          <TextButton
-            label={isOpen ? 'Hide what it brings' : 'What it brings'}
-            accessibilityLabel={`${isOpen ? 'Hide' : 'Show'} what ${name} brings`}
-            icon={isOpen ? ChevronUp : ChevronDown}
-            color="accent"
-            onPress={() => onToggleAccord(itemId)}
-          />
-        </View>
-      )}
-    </>
+        {ceilingBadges}
+        {canOpen && (
+          <View style={styles.disclosure}>
+            <TextButton
+              label={isOpen ? 'Hide what it brings' : 'What it brings'}
+              accessibilityLabel={`${isOpen ? 'Hide' : 'Show'} what ${name} brings`}
+              icon={isOpen ? ChevronUp : ChevronDown}
+              color="accent"
+              onPress={() => onToggleAccord(itemId)}
+            />
+          </View>
+        )}
+      </CardSegment>
+    </SharesTextContext>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs, gap: SPACING.xs },
-  // Wraps, so that the field's error takes a line of its own.
-  amount: {
-    flex: 1,
+  line: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    paddingLeft: SPACING.lg,
-  },
-  label: {
-    flex: 1,
-    minHeight: 60,
-    justifyContent: 'center',
-    gap: 2,
+    alignItems: 'flex-start',
+    gap: SPACING.xs,
     paddingVertical: SPACING.sm,
-    paddingRight: SPACING.sm,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
   },
-  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  name: { flexShrink: 1 },
+  // Wraps, so that the field's error takes a line of its own.
+  amount: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start' },
   disclosure: { alignItems: 'flex-start', paddingHorizontal: SPACING.lg, marginTop: -SPACING.sm },
 });

@@ -70,4 +70,4 @@ export function PartsField({
   );
 }
 
-const styles = StyleSheet.create({ error: { width: '100%', paddingBottom: SPACING.sm } });
+const styles = StyleSheet.create({ error: { width: '100%', paddingTop: SPACING.xs } });

@@ -13,6 +13,9 @@ import { createListEntries, type ListEntry } from './list-entries';
 import { RowSummary } from './row-summary';
 import { useRowFocus } from './use-row-focus';
 
+/** In points beyond the viewport. Every mounted row adds to the cost of a keystroke. */
+const DRAW_DISTANCE = 180;
+
 interface RowListProps {
   composition: Composition;
   header: ReactElement;
@@ -39,11 +42,7 @@ export function RowList({ composition, header, footer }: RowListProps): ReactEle
           </View>
         );
       case 'row':
-        return (
-          <CardSegment isFirst={entry.isFirst} isLast={entry.isLast}>
-            <FormulaRow entry={entry} rowFocus={rowFocus} onToggleAccord={toggleAccord} />
-          </CardSegment>
-        );
+        return <FormulaRow entry={entry} rowFocus={rowFocus} onToggleAccord={toggleAccord} />;
       case 'component':
         return (
           <CardSegment isFirst={false} isLast={entry.isLast}>
@@ -60,6 +59,7 @@ export function RowList({ composition, header, footer }: RowListProps): ReactEle
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}
       renderItem={renderEntry}
+      drawDistance={DRAW_DISTANCE}
       keyboardDismissMode="interactive"
       ListHeaderComponent={
         <>
