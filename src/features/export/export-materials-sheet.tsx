@@ -1,6 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
-import { describeExportFailure, useShareFile } from '@/data/files/use-share-file';
+import { useShareFile } from '@/data/files/use-share-file';
+import { describeFailure } from '@/data/workspace/describe-failure';
 import { useWorkspaceField } from '@/data/workspace/use-query';
 import { Button } from '@/shared/ui/button';
 import { ListCard } from '@/shared/ui/card';
@@ -35,7 +36,7 @@ export function ExportMaterialsSheet(): ReactElement {
 
   function handleShare(): void {
     shareMaterials().catch((error: unknown) =>
-      showToast({ message: describeExportFailure(error), tone: 'danger' }),
+      showToast({ message: describeFailure(error, "Couldn't export"), tone: 'danger' }),
     );
   }
 

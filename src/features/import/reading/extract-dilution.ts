@@ -1,3 +1,4 @@
+import { isPlaceholder } from './labels';
 import { NUMBER_SOURCE } from './parse-number';
 import type { RawRow } from './raw-import';
 import { SOLVENT_SOURCE, UNSUPPORTED_DILUENT_SOURCE } from './solvents';
@@ -67,22 +68,24 @@ export function extractNameDilution(name: string): Extraction {
   let text = trimSeparators(marked.text);
   let { dilutionText } = marked;
 
-  const [diluentPhrase = '', diluentText = marked.diluentText] =
-    TRAILING_DILUENT_PATTERN.exec(text) ?? [];
-  text = text.slice(0, text.length - diluentPhrase.length);
-
   const edgeMatch = dilutionText === undefined ? EDGE_PERCENT_PATTERN.exec(text) : null;
   if (edgeMatch) {
     dilutionText = edgeMatch[1] ?? edgeMatch[2];
-    text = removeRange(text, edgeMatch.index, edgeMatch.index + edgeMatch[0].length);
+    text = trimSeparators(
+      removeRange(text, edgeMatch.index, edgeMatch.index + edgeMatch[0].length),
+    );
   }
-  const cleanText = trimSeparators(text).replace(TRAILING_DILUENT_PATTERN, '');
-  return { text: cleanText.replace(NEAT_PATTERN, ''), dilutionText, diluentText };
+  return {
+    text: trimSeparators(text.replace(TRAILING_DILUENT_PATTERN, '').replace(NEAT_PATTERN, '')),
+    dilutionText,
+    diluentText: marked.diluentText ?? TRAILING_DILUENT_PATTERN.exec(text)?.[1],
+  };
 }
 
 /** Reads a dilution cell: "10", "10%", "10% in DPG", "neat". */
 export function readDilutionCell(cell: string): Dilution {
-  if (/^(?:neat|pure?|undiluted|[-–—]*|n\/?a|none)$/i.test(cell)) return {};
+  if (/^(?:neat|pure?|undiluted)$/i.test(cell)) return { dilutionText: '100' };
+  if (isPlaceholder(cell)) return {};
   const { text, ...dilution } = extractMarkedDilution(`dilution ${cell}`);
   const isWhollyRead = dilution.dilutionText !== undefined && text.trim() === '';
   return isWhollyRead ? dilution : { dilutionText: cell.replace(/\s?%$/, '') };

@@ -11,6 +11,7 @@ import { findSolvent } from './solvents';
 import { UNITS } from './units';
 
 const MIN_STORED_PARTS = 0.000001;
+const DILUTED_PATTERN = /\b(?:dil|diluted|dilution)\b/i;
 
 /** Returns why the line is no row at all. */
 function findUnreadReason(row: RawRow, amount: Amount | undefined): string | undefined {
@@ -52,12 +53,17 @@ function settleRow(row: RawRow, amount: Amount | undefined, meaning: PercentMean
       percentText !== undefined &&
       percentText !== row.dilutionText) ||
     (!row.isMaterial && name.includes('%'));
+  const isDilutionMissing =
+    !row.isMaterial &&
+    dilution.dilutionPercent === 100 &&
+    DILUTED_PATTERN.test(`${name} ${row.note}`);
   const faults = [
     unreadReason,
     row.fault,
     dilution.fault,
     meaning === 'unclear' ? 'has a percentage that could be its share or its dilution' : undefined,
     hasUnreadPercent ? 'has a percentage that could not be read' : undefined,
+    isDilutionMissing ? 'is diluted, but does not say how much' : undefined,
   ];
   return { ...common, ...dilution, tier, casNumber, fault: faults.find(Boolean) };
 }

@@ -69,7 +69,7 @@ export function settleMaterial(
   const toNeatGrams = (quantity: Parameters<typeof convertToGrams>[0]): number =>
     roundParts(convertToGrams(quantity, density, separator) * strength);
   const readGrams = (role: ColumnRole, cell: string): number =>
-    toNeatGrams(splitQuantity(cell, findUnit(getHeader(role))));
+    toNeatGrams(splitQuantity(cell, findUnit(cells.unit ?? getHeader(role))));
 
   const price = readCell('price', priceSchema.partial({ grams: true }), (cell) => {
     const { amountText, quantity = findPricedQuantity(getHeader('price')) } = splitPrice(cell);

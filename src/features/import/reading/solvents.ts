@@ -4,7 +4,7 @@ import { SOLVENTS, type Solvent } from '@/shared/formulation/vocabulary';
 const ALCOHOL_QUALIFIER = String.raw`(?:perfumer['’]?s?['’]?|perfumery|perfume|denatured|ethyl|grain|pure)`;
 
 const SOLVENT_SOURCES: Record<Solvent, string> = {
-  Alcohol96: String.raw`(?:${ALCOHOL_QUALIFIER} )?(?:[eé]thanol|etanol|alcohol|alcool|alkohol)(?: denat(?:ured|\.)?)?|etoh|eth|alc|everclear|sda? ?(?:alcohol )?-?(?:39|40)-?[bc]?`,
+  Alcohol96: String.raw`(?:${ALCOHOL_QUALIFIER} )?(?:[eé]thanol|etanol|alcohol|alcool|alkohol)(?: denat(?:ured)?)?|etoh|eth|alc|everclear|sda? ?(?:alcohol )?-?(?:39|40)-?[bc]?`,
   DPG: 'di-? ?propylene? ?glycol|dipg|dpg',
   Jojoba: '(?:golden |clear )?jojoba(?: oil)?',
   IPM: 'iso-? ?propyl ?myristate?|ipm',
@@ -29,6 +29,7 @@ const SOLVENT_PATTERNS = SOLVENTS.map((solvent) => ({
 export function findSolvent(name: string): Solvent | undefined {
   const bareName = foldText(name)
     .replace(/\([^()]*\)$/, '')
+    .replace(/(?<=[a-z])\./g, '')
     .replace(/\s+/g, ' ')
     .trim();
   return SOLVENT_PATTERNS.find(({ pattern }) => pattern.test(bareName))?.solvent;

@@ -34,7 +34,7 @@ function listMaterialDetails(
   if (material.isRepeated) return ['Listed twice, added once'];
   const { fields, inventory, match, tier } = material;
   const stock =
-    inventory.stockGrams === undefined ? [] : `${formatNumber(inventory.stockGrams, 3)} g`;
+    typeof inventory.stockGrams === 'number' ? `${formatNumber(inventory.stockGrams, 3)} g` : [];
   const identity = match.material
     ? ['Already in your materials']
     : [fields.family ?? 'Other', tier, fields.casNumber ?? []];

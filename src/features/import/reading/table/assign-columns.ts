@@ -4,6 +4,7 @@ import type { TableColumn } from '../raw-import';
 import { findSolvent } from '../solvents';
 import { findColumnRole, isRepeatableRole, isVersionHeader, type ColumnRole } from './column-roles';
 import { isNumberCell, type Table } from './find-table';
+import { shortenCell } from './read-cells';
 
 interface Candidate extends TableColumn {
   /** The column's first non-empty cells. */
@@ -12,7 +13,15 @@ interface Candidate extends TableColumn {
 
 const SAMPLE_ROW_COUNT = 200;
 const MAX_COLUMN_COUNT = 200;
-const MATERIAL_LIST_ROLES: ColumnRole[] = ['stock', 'price', 'supplier', 'density', 'family'];
+const MATERIAL_LIST_ROLES: ColumnRole[] = [
+  'stock',
+  'price',
+  'packSize',
+  'supplier',
+  'location',
+  'density',
+  'family',
+];
 
 function isMostly({ values }: Candidate, predicate: (value: string) => unknown): boolean {
   return values.filter(predicate).length > values.length / 2;
@@ -30,7 +39,7 @@ function listCandidates({ headers, rows }: Table): Candidate[] {
   return Array.from({ length: Math.min(columnCount, MAX_COLUMN_COUNT) }, (_, index) => {
     const header = headers[index] ?? '';
     const values = sampleRows
-      .map((cells) => cells[index] ?? '')
+      .map((cells) => shortenCell(cells[index]))
       .filter((cell) => !isPlaceholder(cell));
     return { header, role: findColumnRole(header), exampleText: values[0] ?? '', values };
   });
@@ -43,6 +52,12 @@ function applyCellContent(column: Candidate): void {
   // In a Perfumers Vault ingredient list, Strength is "Low", "Medium" or "High".
   const isStrength = normalizeLabel(column.header) === 'strength';
   if (isStrength && isMostly(column, (value) => /^(?:low|medium|high|weak|strong)/i.test(value))) {
+    column.role = 'ignored';
+  }
+  if (
+    column.role === 'stock' &&
+    isMostly(column, (value) => /^(?:yes|no|true|false|[xyn])$/i.test(value))
+  ) {
     column.role = 'ignored';
   }
   if (column.role === 'ignored' && isMostly(column, (value) => /^\d{2,7}-\d\d-\d$/.test(value))) {
@@ -105,8 +120,12 @@ function inferMissingRoles(columns: Candidate[]): boolean {
   return nameColumn !== undefined || amountColumn !== undefined;
 }
 
-function ignoreRepeatedRoles(columns: Candidate[]): void {
-  const seenRoles = new Set<ColumnRole>();
+/** Marks the columns that will not be read, so that the review can name them. */
+function ignoreUnusedColumns(columns: Candidate[]): void {
+  const isFormulaTable = columns.some(({ role }) => role === 'amount');
+  const seenRoles = new Set<ColumnRole>(
+    isFormulaTable ? MATERIAL_LIST_ROLES : ['formula', 'version'],
+  );
   for (const column of columns) {
     if (seenRoles.has(column.role)) column.role = 'ignored';
     if (!isRepeatableRole(column.role)) seenRoles.add(column.role);
@@ -124,7 +143,7 @@ export function assignColumns(table: Table, chosenRoles?: ColumnRole[]): ColumnA
   candidates.forEach(applyCellContent);
   applyNeighbours(candidates);
   const areColumnsInferred = inferMissingRoles(candidates);
-  ignoreRepeatedRoles(candidates);
+  ignoreUnusedColumns(candidates);
   const columns = candidates.map(({ header, exampleText, role }, index) => ({
     header,
     exampleText,

@@ -5,6 +5,7 @@ export const COLUMN_LABELS = {
   ignored: 'Not imported',
   name: 'Material',
   amount: 'Amount',
+  unit: 'Unit',
   dilution: 'Dilution',
   diluent: 'Diluted in',
   percent: 'Share or dilution',
@@ -59,6 +60,8 @@ const HEADER_PATTERNS: [ColumnRole, RegExp][] = [
   ],
   ['version', /^(?:version|ver|trial|entry|mod|revision|rev|essai|variation)(?: no| number)?$/],
   ['cas', /^(?:n |no |numero )?cas(?: ?(?:no|nr|num|number|numbers|rn))?$/],
+  ['unit', /^(?:units?|uom|unite|einheit)$/],
+  ['dilution', /^(?:stock|material|solution) (?:dilution|conc\w*|strength|%)/],
   ['price', /\b(?:price|cost|prix|preis|precio|prezzo)|^(?:eur|usd|gbp) /],
   ['stock', /\b(?:stock|inventory|on hand|remaining|available|bestand)\b/],
   [

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import { unescapeCell } from '@/shared/format/spreadsheet-text';
 import { RefusalError } from '@/shared/refusal-error';
+import { isTotalLabel } from '../labels';
 import { parseNumber } from '../parse-number';
 import { splitQuantity } from '../units';
 import { findColumnRole } from './column-roles';
@@ -75,6 +76,18 @@ function findHeader(text: string, delimiter: string): { index: number; score: nu
   return { index, score: isLoneHeader ? 0 : score };
 }
 
+/** Typed lines under a header, and space-aligned rows with a blank cell, are read line by line. */
+function areTypedLines(rows: string[][], headers: string[], delimiter: string): boolean {
+  const dataRows = rows.filter((cells) => /\d/.test(cells.join()) && !isTotalLabel(cells[0] ?? ''));
+  if (delimiter === SPACES) return dataRows.some((cells) => cells.length !== headers.length);
+  const typedRows = dataRows.filter(
+    // The comma of "Hedione 0,5" is no delimiter.
+    (cells) =>
+      cells.length === 1 || (delimiter === ',' && /^[^,]+ \d{1,3},\d+$/.test(cells.join())),
+  );
+  return typedRows.length > Math.max(1, dataRows.length / 2);
+}
+
 /** Finds the delimiter and header row at which the most headers are recognized. */
 export function findHeadedTable(text: string): Table | undefined {
   const [best] = DELIMITERS.map((delimiter) => ({
@@ -85,15 +98,7 @@ export function findHeadedTable(text: string): Table | undefined {
   const { rows, hasOpenQuote } = splitRows(text, best.delimiter);
   const headers = rows[best.index] ?? [];
   const bodyRows = rows.slice(best.index + 1);
-  // Typed rows under a header, or space-aligned rows with blank cells, are read line by line.
-  const fullRowCount = bodyRows.filter((cells) => cells.length === headers.length).length;
-  if (best.delimiter === SPACES && fullRowCount < bodyRows.length - 1) return undefined;
-  if (
-    bodyRows.length > 0 &&
-    bodyRows.every((cells) => cells.length === 1 && / \d/.test(cells[0] ?? ''))
-  ) {
-    return undefined;
-  }
+  if (areTypedLines(bodyRows, headers, best.delimiter)) return undefined;
   if (hasOpenQuote) {
     throw new RefusalError(
       'A cell has a quotation mark (") that is never closed, so the rows after it run together. Remove it, or save the sheet as CSV again.',

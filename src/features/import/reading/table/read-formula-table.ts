@@ -5,7 +5,7 @@ import type { RawFormula, RawMaterial, RawRow, TableColumn } from '../raw-import
 import { findUnit, splitQuantity } from '../units';
 import { findColumnRole } from './column-roles';
 import { isNumberCell, type Table } from './find-table';
-import { hasExtraCells, readCells } from './read-cells';
+import { hasExtraCells, readCells, shortenCell } from './read-cells';
 import { isExportedMaterial, readTableRow } from './read-table-row';
 
 type Title = Pick<RawFormula, 'name' | 'notes'>;
@@ -69,7 +69,7 @@ function findLabel(row: string[], cells: RawMaterial['cells']): string {
   if (isExportedMaterial(cells)) return '';
   const label =
     cells.name ?? row.find((cell) => cell && cell !== cells.formula && cell !== cells.version);
-  return label?.replace(/\([^()]*\)/, '') ?? '';
+  return shortenCell(label).replace(/\([^()]*\)/, '');
 }
 
 /** Reads the formulas whose amounts are in the column at `amountIndex`. */
@@ -105,8 +105,10 @@ function readAmountColumn(table: Table, columns: TableColumn[], amountIndex: num
       if (!formulasByKey.has(formulaKey)) tier = undefined;
       formulasByKey.set(formulaKey, formula);
 
-      const amountCell = row[amountIndex] ?? '';
-      const amount = isPlaceholder(amountCell) ? undefined : splitQuantity(amountCell, unit);
+      const amountCell = shortenCell(row[amountIndex]);
+      const amount = isPlaceholder(amountCell)
+        ? undefined
+        : splitQuantity(amountCell, findUnit(cells.unit ?? '') ?? unit);
       const label = findLabel(row, cells);
       const isUnlabelledTotal = label === amountCell && !cells.name && rowIndex === rows.length - 1;
       if (isLabelRow || isTotalLabel(label) || isUnlabelledTotal) {

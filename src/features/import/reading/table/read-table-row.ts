@@ -5,9 +5,6 @@ import type { RawMaterial, RawRow } from '../raw-import';
 
 type Cells = RawMaterial['cells'];
 
-/** A longer cell is refused as a name without being searched for a dilution. */
-const MAX_SEARCHED_NAME_LENGTH = 300;
-
 export function isExportedMaterial(cells: Cells): boolean {
   return cells.rowType === 'Material';
 }
@@ -17,8 +14,7 @@ export function readNameCells(
   cells: Cells,
 ): Pick<RawRow, 'name' | 'dilutionText' | 'diluentText' | 'fault'> {
   const nameCell = cells.name ?? '';
-  const isVerbatim = isExportedMaterial(cells) || nameCell.length > MAX_SEARCHED_NAME_LENGTH;
-  const inName = isVerbatim ? { text: nameCell } : extractNameDilution(nameCell);
+  const inName = isExportedMaterial(cells) ? { text: nameCell } : extractNameDilution(nameCell);
   const inColumn = readDilutionCell(cells.dilution ?? '');
   const [namePercent = 100, columnPercent = 100] = [inName, inColumn].map(({ dilutionText }) =>
     dilutionText === undefined ? undefined : (parseSmallNumber(dilutionText) ?? NaN),

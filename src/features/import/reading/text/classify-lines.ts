@@ -26,7 +26,12 @@ function isMajority<Value>(values: Value[], predicate: (value: Value) => unknown
 }
 
 function detectStyle(lines: Line[]): LineStyle {
-  const rows = lines.map(({ text }) => parseLine(text, DEFAULT_STYLE)).filter((row) => row.amount);
+  // A line with a number at each end says nothing about the order.
+  const rows = lines.flatMap(({ text }) => {
+    const row = parseLine(text, DEFAULT_STYLE);
+    const otherRow = parseLine(text, { ...DEFAULT_STYLE, isAmountFirst: true });
+    return row.amount && row.isAmountFirst === otherRow.isAmountFirst ? row : [];
+  });
   return {
     isAmountFirst: isMajority(rows, (row) => row.isAmountFirst),
     isAmountPercent: isMajority(rows, (row) => row.amount?.unit === '%'),
@@ -38,7 +43,9 @@ function parseRows(text: string, style: LineStyle): ParsedLine[] {
   const segments = text.split(/[,;+] /);
   const rows = segments.length > 1 ? segments.map((segment) => parseLine(segment, style)) : [];
   const isList = rows.length > 1 && rows.every(({ name, amount }) => amount && hasLetters(name));
-  return isList ? rows : [parseLine(text, style)];
+  // In "Ambroxan 2 g, 10% DPG" the second segment is the dilution.
+  const hasOneUnit = new Set(rows.map(({ amount }) => amount?.unit === '%')).size === 1;
+  return isList && hasOneUnit ? rows : [parseLine(text, style)];
 }
 
 function classifyText(text: string, style: LineStyle): Content[] {
@@ -48,8 +55,8 @@ function classifyText(text: string, style: LineStyle): Content[] {
   if (NOTE_PATTERN.test(text)) return [{ kind: 'note' }];
   if (isSectionLabel(text) || isHeaderLine(text)) return [{ kind: 'heading' }];
 
-  const label = text.replace(/\([^()]*\)/, '');
-  if (findTier(label)) return [{ kind: 'heading', tier: findTier(label) }];
+  const tier = findTier(text) ?? findTier(text.replace(/\([^()]*\)/, ''));
+  if (tier) return [{ kind: 'heading', tier }];
 
   const [, prefix = '', remainder = ''] = /^([^:]+?)(?::| [-–—] )(.*)/.exec(text) ?? [];
   const prefixTier = findTier(prefix);
@@ -90,12 +97,19 @@ function flagNumberedNames(entries: Entry[]): Entry[] {
   });
 }
 
+/** A last line that holds only a number is the total. */
+function markBareTotal(entries: Entry[]): Entry[] {
+  const last = entries.at(-1);
+  if (last?.kind !== 'row' || last.row.name !== '' || !last.row.amount) return entries;
+  if (entries.some(({ kind }) => kind === 'total')) return entries;
+  return [...entries.slice(0, -1), { kind: 'total', total: last.row.amount, line: last.line }];
+}
+
 export function classifyLines(text: string): Entry[] {
   const lines = cleanLines(text);
   const style = detectStyle(lines);
-  return flagNumberedNames(
-    lines.flatMap((line) =>
-      classifyText(line.text, style).map((content) => ({ ...content, line })),
-    ),
+  const entries = lines.flatMap((line) =>
+    classifyText(line.text, style).map((content) => ({ ...content, line })),
   );
+  return markBareTotal(flagNumberedNames(entries));
 }

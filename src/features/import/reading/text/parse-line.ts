@@ -20,19 +20,30 @@ const TRAILING_PERCENT_PATTERN = new RegExp(
 );
 const SENTENCE_PATTERN =
   /\b(?:it|this|my|was|is|are|you|we|then|hours?|days|weeks?|months?|years?)\b|^(?:add|dilute|mix|use|let|makes?|posted|page)\b|\b(?:to|at|for|of|about|around|than|or|on|by)$/i;
-const UNREAD_NUMBER_PATTERN = /\d ?[/:] ?\d|\d ?[-–—,;] \p{L}|[<>~≈]|\d(?:g|mg|ml)\b/iu;
+const TIER_SUFFIX_PATTERN = / [([]((?:top|heart|mid|middle|base)(?: note)?)[)\]]/i;
+/** "q.s. 100" is whatever fills the formula up to 100. */
+const NO_AMOUNT_PATTERN = /[-–—:(]? ?\b(?:traces?$|q\.?s\.?p?\b.*)/i;
+
+/** What is left in a name by a ratio, a bound, a kitchen measure or a second row on the line. */
+const UNREAD_NUMBER_PATTERNS = [
+  /\d ?[/:] ?\d|[<>~≈]/,
+  /^(?:tsp|tbsp|teaspoons?|tablespoons?|cups?|lbs?|lit(?:re|er)s?)\b/i,
+  /\d ?[-–—,;] \p{L}|\d ?(?:g|mg|ml|drops)\b/iu,
+  /\p{L}{4}(?<!trans) \d{1,3}(?:[.,]\d+)? (?!fold)\p{L}{4}/iu,
+];
 const MAX_NAME_WORD_COUNT = 10;
 
 /** Reads one line as a row. A line that is not a row has no `amount`. */
 export function parseLine(lineText: string, style: LineStyle): ParsedLine {
   if (lineText.length > MAX_LINE_LENGTH) return { name: '' };
   const casNumber = CAS_PATTERN.exec(lineText)?.[1];
-  const { text, ...markedDilution } = extractMarkedDilution(lineText.replace(CAS_PATTERN, ' '));
-  const token = findAmount(text.trim(), style);
-  if (!token) {
-    const name = trimSeparators(text.replace(/[-–—:(]? *\b(?:traces?|q\.?s)\b.*/i, ''));
-    return { name, casNumber, ...markedDilution };
-  }
+  const { text, ...markedDilution } = extractMarkedDilution(
+    lineText.replace(CAS_PATTERN, ' ').replace(TIER_SUFFIX_PATTERN, ''),
+  );
+  const suffixTier = findTier(TIER_SUFFIX_PATTERN.exec(lineText)?.[1] ?? '');
+  const nameAndAmount = text.trim().replace(NO_AMOUNT_PATTERN, '');
+  const token = findAmount(nameAndAmount, style);
+  if (!token) return { name: trimSeparators(nameAndAmount), casNumber, ...markedDilution };
 
   const isAmountFirst = !hasLetters(token.before);
   const { nameText, percentTexts, remark } = isAmountFirst
@@ -50,8 +61,8 @@ export function parseLine(lineText: string, style: LineStyle): ParsedLine {
   const hasRemarkDiluent = findSolvent(remarkDiluent) !== undefined;
   const hasUnreadNumber =
     dilutionTexts.length > 1 ||
-    UNREAD_NUMBER_PATTERN.test(name.replace(/\(.*\)/, '')) ||
-    /%|\d:\d|^[\d.,]+$/.test(remark) ||
+    UNREAD_NUMBER_PATTERNS.some((pattern) => pattern.test(name.replace(/\(.*\)/, ''))) ||
+    /%|\d:\d|^[\d.,]+$|^[A-Z].* [\d.,]+ ?(?:g|mg|ml|drops)?$/.test(remark) ||
     (isAmountFirst && /\d$/.test(trimSeparators(token.before)));
   return {
     name,
@@ -62,7 +73,7 @@ export function parseLine(lineText: string, style: LineStyle): ParsedLine {
       nameDilution.diluentText ??
       (hasRemarkDiluent ? remarkDiluent : undefined),
     percentText,
-    tier,
+    tier: tier ?? suffixTier,
     casNumber,
     note: tier || hasRemarkDiluent ? undefined : remark,
     fault: hasUnreadNumber ? 'has another number that could not be read' : undefined,
@@ -104,14 +115,13 @@ function splitAmountLast(token: Token): LineSegments {
 
 function splitAmountFirst(token: Token): LineSegments {
   const { percentTexts, remainder } = takeLeadingPercents(`${token.before} ${getTextAfter(token)}`);
-  const [, body = '', remark = ''] =
-    /^(.*?)(?: (?:[-–—#]|\/\/) (\D.*)| ([([](?:top|heart|middle|base)(?: note)?[)\]]))?$/i
-      .exec(trimSeparators(remainder).replace(/^(?:of|de|x) /i, ''))
-      ?.filter(Boolean) ?? [];
+  const [body = '', ...remarks] = trimSeparators(remainder)
+    .replace(/^(?:of|de|x) /i, '')
+    .split(/ (?:[-–—#]|\/\/) (?=\D)/);
   const [phrase = '', trailingPercentText] = TRAILING_PERCENT_PATTERN.exec(body) ?? [];
   return {
     nameText: body.slice(0, body.length - phrase.length),
     percentTexts: trailingPercentText ? [...percentTexts, trailingPercentText] : percentTexts,
-    remark: cleanRemark(remark),
+    remark: cleanRemark(remarks.join(' - ')),
   };
 }

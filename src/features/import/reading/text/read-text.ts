@@ -9,7 +9,7 @@ type RowEntry = Extract<Entry, { kind: 'row' }>;
 const MISSING_AMOUNT_PATTERN =
   /\b(?:traces?|q\.?s|a (?:few|dash|touch|drop))\b|\d-\d{1,2}\b|[?<~½¼¾]|\d\/\d/i;
 const NUMBERED_TITLE_PATTERN =
-  /\b(?:version|ver|v|trial|essai|mod|batch|formula|test|attempt|draft|experiment|take)\.? \d+$/i;
+  /\b(?:version|ver|v|trial|essai|mod|batch|formula|test|attempt|draft|experiment|take)\.? \d+$|\((?:18|19|20)\d\d\)$/i;
 
 function hasAmount(entry: Entry | undefined): entry is RowEntry {
   return entry?.kind === 'row' && entry.row.amount !== undefined;
