@@ -57,14 +57,18 @@ function ChangeRow({ change }: { change: PartsChange }): ReactElement {
       aria-label={`${name}, from ${before} to ${after}`}
       style={listRowStyles.row}
     >
-      <Column gap="xs" align="flex-start" isFlexible>
+      <Column gap="xs" isFlexible>
         <Text variant="bodyMedium">
           {name}
           {item.dilutionPercent < 100 && (
             <Text color="textMuted"> {format.formatNumber(item.dilutionPercent)}%</Text>
           )}
         </Text>
-        {fallsToZero && <Tag tone="warning" icon={TriangleAlert} label="Falls to zero" />}
+        {fallsToZero && (
+          <Row>
+            <Tag tone="warning" icon={TriangleAlert} label="Falls to zero" />
+          </Row>
+        )}
       </Column>
       <Row gap="xs">
         <Text variant="secondary" color="textMuted" isTabular>

@@ -11,7 +11,7 @@ import { LimitRow } from './limit-row';
 import { AllergenRow, NaturalRow, NoteRow, UncheckedRow } from './safety-rows';
 
 /** One cell of the screen's virtualized list. Cells of one `type` are recycled for one another. */
-export interface ListItem {
+interface ListItem {
   key: string;
   type: string;
   element: ReactElement;
