@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import Weight from 'lucide-react-native/icons/weight';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { SAFETY_TABLES } from '@/data/reference/safety-tables';
 import { selectBatchRecords } from '@/data/repositories/batch-record-repository';
 import { loadComposition } from '@/data/workspace/load-composition';
@@ -28,6 +29,7 @@ import { PastBatches } from './past-batches';
 export function BatchScreen({ formulaId }: { formulaId: string }): ReactElement {
   const composition = useFocusedQuery((state) => loadComposition(state, formulaId));
   const records = useFocusedQuery(({ database }) => selectBatchRecords(database, formulaId));
+  const hasLargeText = useWindowDimensions().fontScale > 1.2;
   if (!composition) return <NotFoundScreen subject="Formula" />;
   if (!hasAromatics(composition)) return <NoMaterialsScreen title="Batch" />;
 
@@ -46,11 +48,16 @@ export function BatchScreen({ formulaId }: { formulaId: string }): ReactElement 
       }
       footer={
         <Row align="stretch">
-          <Button label="Export PDF" variant="secondary" onPress={openExport} />
+          <Button
+            isFlexible={hasLargeText}
+            label="Export PDF"
+            variant="secondary"
+            onPress={openExport}
+          />
           <Button
             isFlexible
             label={weighing ? 'Resume weighing' : 'Start weighing'}
-            icon={weighing ? undefined : Weight}
+            icon={weighing || hasLargeText ? undefined : Weight}
             onPress={() => router.push(`/formulas/${encodeURIComponent(formulaId)}/weighing`)}
           />
         </Row>

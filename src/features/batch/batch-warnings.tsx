@@ -20,8 +20,8 @@ export function WeighingInProgressBanner({ record }: { record: BatchRecord }): R
   return (
     <Banner
       icon={Weight}
-      title={`Weighing in progress: ${lines.length - queue.length} of ${lines.length} done`}
-      message={`${describeBatchSize(record.formula, format)}. Later edits don't change it.`}
+      title="Weighing in progress"
+      message={`${lines.length - queue.length} of ${lines.length} done, for ${describeBatchSize(record.formula, format)}. Edits made since it started don't change it.`}
     />
   );
 }

@@ -19,7 +19,13 @@ export function TableRow({
   renderCell,
 }: TableRowProps): ReactElement {
   return (
-    <Row accessible role="group" aria-label={accessibilityLabel} isWrapping={isStacked}>
+    <Row
+      accessible
+      role="group"
+      aria-label={accessibilityLabel}
+      isWrapping={isStacked}
+      style={styles.row}
+    >
       <Row style={isStacked ? styles.fullWidth : styles.flexible}>{children}</Row>
       <Row isWrapping={isStacked} isFlexible={isStacked} justify="flex-end">
         {columns.map((column) => (
@@ -32,4 +38,8 @@ export function TableRow({
   );
 }
 
-const styles = StyleSheet.create({ fullWidth: { width: '100%' }, flexible: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { rowGap: 2 },
+  fullWidth: { width: '100%' },
+  flexible: { flex: 1 },
+});

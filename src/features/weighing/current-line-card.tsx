@@ -37,15 +37,13 @@ export function CurrentLineCard({ current, weighing }: CurrentLineCardProps): Re
   const labels = [describeLineKind(line), describeDilution(line, format) ?? neatLabel];
   const reading = format.formatGrams(weighing.progress.pouredGrams + remainingGrams);
 
-  function describeAmount(): string {
-    if (remainingGrams === 0) {
-      return `Target ${formatLineGrams(line, targetGrams, format)} g · scale reads ${reading} g`;
-    }
-    if (line.dropMassMg === null) return `Scale should read ${reading} g`;
+  function describeAmount(): string | undefined {
+    if (remainingGrams === 0) return `Target ${formatLineGrams(line, targetGrams, format)} g`;
+    if (line.dropMassMg === null) return undefined;
     const drops = (remainingGrams * 1000) / line.dropMassMg;
-    const unit = drops < 1.5 ? 'drop' : 'drops';
-    return `${format.formatDrops(drops)} ${unit} · scale should read ${reading} g`;
+    return `${format.formatDrops(drops)} ${drops < 1.5 ? 'drop' : 'drops'}`;
   }
+  const amountDetail = describeAmount();
 
   return (
     <ListCard>
@@ -62,14 +60,21 @@ export function CurrentLineCard({ current, weighing }: CurrentLineCardProps): Re
           {line.name}
         </Text>
         <ScaleFigure text={isTopUp ? `+${figure}` : figure} />
-        <Text color="textMuted" align="center" isTabular>
-          {describeAmount()}
-        </Text>
+        <Column gap="xs">
+          {amountDetail !== undefined && (
+            <Text color="textMuted" align="center">
+              {amountDetail}
+            </Text>
+          )}
+          <Text variant="figure" align="center" isTabular>
+            {remainingGrams > 0 ? 'Scale should read' : 'Scale reads'} {reading}&nbsp;g
+          </Text>
+        </Column>
       </Column>
       {excessGrams === 0 && (
         <DecimalRow
           label={isTopUp ? 'Added' : 'Poured'}
-          hint={current.isDone ? 'Type to correct it' : 'Type it only if it differs'}
+          hint={current.isDone ? 'Type to correct it' : 'Only if it differs'}
           unit="g"
           width={124}
           value={weighing.draft.text}

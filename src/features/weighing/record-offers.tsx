@@ -50,7 +50,7 @@ export function RecordOffers({ record, progress }: RecordOffersProps): ReactElem
         <ListRow
           icon={CopyPlus}
           title="Save as poured"
-          subtitle="Make these amounts the next trial"
+          subtitle="Make this the next trial"
           onPress={saveTrial}
         />
       )}

@@ -14,7 +14,7 @@ export function WeighingFooter({ weighing }: { weighing: Weighing }): ReactEleme
   if (excessGrams > 0) {
     return (
       <Row align="stretch">
-        <Button label="Keep as poured" variant="secondary" onPress={keepLine} />
+        <Button isFlexible label="Keep as poured" variant="secondary" onPress={keepLine} />
         <Button
           isFlexible
           label="Scale up"

@@ -6,13 +6,13 @@ import type { Material } from './records/material';
 type Inventory = ReadonlyMap<string, InventoryEntry>;
 
 /** Solvents have no price, and count neither in `amount` nor as unpriced. */
-export interface Cost {
+interface Cost {
   /** Of the priced materials only; `null` when there is none. */
   amount: number | null;
   unpricedMaterials: Material[];
 }
 
-export interface Shortage {
+interface Shortage {
   material: Material;
   neededGrams: number;
   stockGrams: number;
