@@ -4,7 +4,12 @@ import { test } from './support/test';
 const ROW_COUNT = 40;
 
 test('the return key reaches all 40 rows of a recycled list', async ({ page }) => {
-  await page.goto('/formulas/formula-1?workspace=typical');
+  await page.goto('/?workspace=typical');
+  // The first card is the 150-row formula.
+  await page
+    .getByText(/^Trial \d/)
+    .nth(1)
+    .click();
   await page
     .getByLabel(/^Parts of/)
     .first()

@@ -16,13 +16,14 @@ export async function createPreviewDatabaseDriver(
 
   const workspaceName = parameters.get('workspace');
   if (workspaceName) {
-    measureStandIn('generate-workspace', () => loadWorkspace(driver, workspaceName));
+    const seed = Number(parameters.get('seed') ?? 1);
+    measureStandIn('generate-workspace', () => loadWorkspace(driver, workspaceName, seed));
     if (parameters.has('history')) await addBackupHistory(driver, new Date());
     await replaceStoredFiles(driver);
   } else {
     await loadStoredFiles(driver);
   }
-  removeUrlParameters(['workspace', 'history', 'fault']);
+  removeUrlParameters(['workspace', 'seed', 'history', 'fault']);
 
   const persistentDriver = persistFiles(driver);
   const faultName = parameters.get('fault');

@@ -13,7 +13,9 @@ export interface WorkspaceSize {
 export const WORKSPACE_SIZES = {
   typical: { formulaCount: 200, materialCount: 300 },
   large: { formulaCount: 2000, materialCount: 3000 },
+  triple: { formulaCount: 6000, materialCount: 9000 },
 } satisfies Record<string, WorkspaceSize>;
+export type SizeName = keyof typeof WORKSPACE_SIZES;
 
 const WORDS =
   'Amber Cedar Fig Iris Moss Neroli Pepper Rose Salt Smoke Suede Tea Tonka Violet'.split(' ');
@@ -32,7 +34,16 @@ function pickRandom<Value>(values: readonly Value[], random: Random): Value {
   return values[Math.floor(random() * values.length)] as Value;
 }
 
-/** Formulas `formula-<index>` have 40 rows, except `formula-0`, which has 150. Low indexes are newest. */
+/** As long as the UUIDs that the app creates, so that files and indexes have their real size. */
+function generateId(random: Random): string {
+  const generateDigits = (): string =>
+    Math.floor(random() * 2 ** 32)
+      .toString(16)
+      .padStart(8, '0');
+  return Array.from({ length: 4 }, generateDigits).join('-').padEnd(36, '0');
+}
+
+/** The formulas are newest first. The first has 150 rows, and the others 40. */
 export function generateWorkspace(
   size: WorkspaceSize,
   seed: number,
@@ -48,10 +59,16 @@ export function generateWorkspace(
       const material = pickRandom(random() < 0.25 ? BUILT_IN_MATERIALS : materials, random);
       const parts = Math.round(random() ** 2 * 6000 + 5) / 100;
       const dilutionPercent = random() < 0.3 ? 10 : 100;
-      return { materialId: material.id, tier: material.defaultTier, parts, dilutionPercent };
+      return {
+        id: generateId(random),
+        materialId: material.id,
+        tier: material.defaultTier,
+        parts,
+        dilutionPercent,
+      };
     });
     formulas.push(
-      buildFormula(`formula-${index}`, rows, {
+      buildFormula(generateId(random), rows, {
         name:
           parent?.name ?? `${pickRandom(WORDS, random)} & ${pickRandom(WORDS, random)} ${index}`,
         partsBasis: 'weight',
@@ -70,7 +87,7 @@ export function generateWorkspace(
 
 function generateMaterial(index: number, random: Random): Material {
   const defaultTier = pickRandom(TIERS, random);
-  return buildMaterial(`material-${index}`, {
+  return buildMaterial(generateId(random), {
     ...TIER_DEFAULTS[defaultTier],
     name: `${pickRandom(WORDS, random)} base ${index}`,
     family: pickRandom(FAMILIES, random),

@@ -5,15 +5,15 @@ import { createSampleWorkspace } from './sample-workspace';
 import { createStressWorkspace } from './stress-workspace';
 import { insertRecords, type WorkspaceRecords } from './workspace-records';
 
-const WORKSPACE_FACTORIES: Record<string, () => WorkspaceRecords> = {
+const WORKSPACE_FACTORIES: Record<string, (seed: number) => WorkspaceRecords> = {
   sample: () => createSampleWorkspace(new Date()),
   stress: createStressWorkspace,
-  typical: () => generateWorkspace(WORKSPACE_SIZES.typical, 1),
-  large: () => generateWorkspace(WORKSPACE_SIZES.large, 1),
+  typical: (seed) => generateWorkspace(WORKSPACE_SIZES.typical, seed),
+  large: (seed) => generateWorkspace(WORKSPACE_SIZES.large, seed),
 };
 
 /** Fills the driver's empty database with the workspace that `?workspace=` names. */
-export function loadWorkspace(driver: DatabaseDriver, name: string): void {
+export function loadWorkspace(driver: DatabaseDriver, name: string, seed = 1): void {
   const createRecords = WORKSPACE_FACTORIES[name];
   if (!createRecords) {
     throw new Error(
@@ -21,6 +21,6 @@ export function loadWorkspace(driver: DatabaseDriver, name: string): void {
     );
   }
   const database = openDatabase(driver);
-  insertRecords(database, createRecords());
+  insertRecords(database, createRecords(seed));
   database.close();
 }
