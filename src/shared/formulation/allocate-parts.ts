@@ -45,7 +45,7 @@ export function allocateParts(weights: readonly number[], totalParts: number): n
 /** The parts of the rows that a rescaling must not change, by row index. */
 export type FixedParts = ReadonlyMap<number, number>;
 
-export interface Remainder {
+interface Remainder {
   /** What the fixed rows leave of the total; negative when they exceed it. */
   remainingParts: number;
   /** What the other rows hold now. */

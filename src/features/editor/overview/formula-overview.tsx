@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
+import { updateFormulaFields } from '@/data/actions/update-formula-fields';
 import { SAFETY_TABLES } from '@/data/reference/safety-tables';
+import { useRunAction } from '@/data/workspace/use-run-action';
 import { hasAromatics, type Composition } from '@/shared/formulation/composition';
 import { assessSafety } from '@/shared/formulation/safety/assess-safety';
+import { FormulaNameField } from '@/shared/ui/formula-name-field';
 import { Column } from '@/shared/ui/layout';
 import { AccordUsageNotice } from './accord-usage-notice';
-import { NameField } from './name-field';
 import { PyramidCard } from './pyramid-card';
 import { ToolButtons } from './tool-buttons';
 import { TrialStrip } from './trial-strip';
@@ -13,11 +15,18 @@ import { WeighingNotice } from './weighing-notice';
 /** Everything above the rows. */
 export function FormulaOverview({ composition }: { composition: Composition }): ReactElement {
   const { id, rootId, name } = composition.formula;
+  const runAction = useRunAction();
   const isOverLimit = assessSafety(composition, SAFETY_TABLES).verdict === 'over';
   return (
     <Column gap="md">
       <Column>
-        <NameField key={id} formulaId={id} name={name} />
+        <FormulaNameField
+          key={id}
+          name={name}
+          onSave={(value, mergeKey) =>
+            runAction(updateFormulaFields, id, { name: value }, mergeKey)
+          }
+        />
         <TrialStrip formulaId={id} rootId={rootId} />
       </Column>
       <WeighingNotice formulaId={id} />
