@@ -22,7 +22,7 @@ jest.mock(
   () => ({}),
 );
 jest.mock('expo-clipboard');
-jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-haptics');
 jest.mock('expo-keep-awake');
 jest.mock('expo-localization');

@@ -1,5 +1,7 @@
+import { joinNames } from '@/shared/format/join-names';
 import { calculateBatch, type Batch } from '@/shared/formulation/batch';
 import type { Composition } from '@/shared/formulation/composition';
+import { getEstimatedMaterials } from '@/shared/formulation/estimated-materials';
 import type { Formula } from '@/shared/formulation/records/formula';
 import type { Settings } from '@/shared/formulation/records/settings';
 import type { SafetyAssessment } from '@/shared/formulation/safety/assess-safety';
@@ -37,6 +39,7 @@ export function createFormulaSheet(composition: Composition, options: SheetOptio
     blocks: [
       createBatchTable(composition, batch, unitsFirst, format),
       { kind: 'footnote', text: describeFigures(batch, format) },
+      ...createEstimateBlocks(composition),
       ...createAccordBlocks(composition, format),
       ...createNotesBlocks(formula),
       ...(includesSafetySummary ? createSafetyBlocks(assessment, format) : []),
@@ -92,6 +95,14 @@ function describeFigures(batch: Batch, format: SheetFormatter): string {
   const concentrate = format.formatNumber(batch.concentratePercent, 1);
   const aromatics = format.formatNumber(batch.aromaticsPercent, 1);
   return `By weight, this batch is ${concentrate}% concentrate and ${aromatics}% neat aromatics. Grams are of the stock as poured, at its dilution. Drops are estimates.`;
+}
+
+function createEstimateBlocks(composition: Composition): SheetBlock[] {
+  const names = getEstimatedMaterials(composition).map(({ name }) => name);
+  if (names.length === 0) return [];
+  return [
+    { kind: 'footnote', text: `Density and drop mass are estimated for ${joinNames(names)}.` },
+  ];
 }
 
 /** Lists what each accord holds today, so that the filed sheet outlives later edits to the accord. */

@@ -1,3 +1,4 @@
+import { joinNames } from '@/shared/format/join-names';
 import type { Material } from '@/shared/formulation/records/material';
 import {
   LABEL_THRESHOLD_PERCENT,
@@ -42,7 +43,10 @@ export function createSafetyBlocks(
     { kind: 'paragraph', text: describeStrength(assessment, format) },
   ];
   if (uncheckedMaterials.length > 0) {
-    blocks.push({ kind: 'paragraph', text: `Not checked: ${joinNames(uncheckedMaterials)}.` });
+    blocks.push({
+      kind: 'paragraph',
+      text: `Not checked: ${joinMaterialNames(uncheckedMaterials)}.`,
+    });
   }
   if (lines.length > 0) {
     blocks.push({
@@ -87,7 +91,9 @@ function createLabelBlocks(assessment: SafetyAssessment, format: SheetFormatter)
   const { allergens, materialsToConfirm } = assessment;
   const sentences = [`EU allergens above ${threshold} of this batch, largest first.`];
   if (materialsToConfirm.length > 0) {
-    sentences.push(`Confirm against your suppliers’ statements: ${joinNames(materialsToConfirm)}.`);
+    sentences.push(
+      `Confirm against your suppliers’ statements: ${joinMaterialNames(materialsToConfirm)}.`,
+    );
   }
   return [
     { kind: 'heading', text: 'Allergen label (draft)' },
@@ -105,6 +111,6 @@ function joinFirstEntries(entries: string[]): string {
   return omittedCount > 0 ? `${text} and ${omittedCount} more` : text;
 }
 
-function joinNames(materials: Material[]): string {
-  return materials.map(({ name }) => name).join(' · ');
+function joinMaterialNames(materials: Material[]): string {
+  return joinNames(materials.map(({ name }) => name));
 }

@@ -103,6 +103,12 @@ describe('content', () => {
     expect(sheet.blocks[0].rows[1].note).toMatch(/^Too small to weigh.* 10% in Alcohol 96%/);
   });
 
+  test('a material with default properties is named as estimated', () => {
+    const records = { materials: [buildMaterial('Rose', { isEstimated: true })] };
+    const [texts] = listPageTexts(buildSheet([ROSE_ROW], {}, {}, records));
+    expect(texts).toContain('Density and drop mass are estimated for Rose.');
+  });
+
   test('an exceeded limit is on every page, also without the summary', () => {
     const pages = listPageTexts(buildSheet(Array(60).fill({ materialId: 'clove-bud' })));
     expect(pages.length).toBeGreaterThan(1);
