@@ -10,6 +10,8 @@ interface ExportMetadata {
 
 const OUTPUT_DIRECTORY = 'dist';
 const FORBIDDEN_SOURCE_PATTERN = /^\/(dev|test|e2e)\/|\.test\.tsx?$|\/node_modules\/sql\.js\//;
+/** expo-router imports this font on Android, whether or not the app uses its native tabs. */
+const ROUTER_FONT_NAME = 'MaterialSymbols_400Regular';
 
 function readOutputJson<Value>(path: string): Value {
   return JSON.parse(readFileSync(join(OUTPUT_DIRECTORY, path), 'utf8')) as Value;
@@ -31,6 +33,6 @@ for (const [platform, { bundle }] of Object.entries(fileMetadata)) {
     [],
   );
   const fontNames = sources.flatMap((source) => /([^/]+)\.[ot]tf$/.exec(source)?.[1] ?? []);
-  assert.deepEqual(new Set(fontNames), usedFontNames);
+  assert.deepEqual(new Set(fontNames.filter((name) => name !== ROUTER_FONT_NAME)), usedFontNames);
   console.log(`${platform}: ${sources.length} modules, none from dev/, test/ or e2e/.`);
 }
