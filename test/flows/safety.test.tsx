@@ -146,6 +146,11 @@ describe('a formula that is over', () => {
     expect(screen.getPathname()).toBe(SAFETY_URL);
   });
 
+  test('has a banner at the start of a weighing', async () => {
+    await renderPerfume('/formulas/perfume/weighing', citralPerfume);
+    expect(screen.getByText('1 substance over its limit')).toBeVisible();
+  });
+
   test('opens Balance from Safety with only the safety switch on', async () => {
     await renderPerfume(SAFETY_URL, citralPerfume);
     await pressControl('Bring within limits');
