@@ -12,12 +12,12 @@ export async function readBackupFile(
   reportProgress?: ReportProgress,
 ): Promise<Backup> {
   assertWithinLimit('backupBytes', file.byteCount);
-  const text = decodeJsonText(await file.readBytes());
+  const text = decodeBackupText(await file.readBytes());
   return runStepsInChunks(readBackupInSteps(text), reportProgress);
 }
 
 /** JSON is Unicode, so a backup skips `decodeText`, whose detection takes seconds on a large file. */
-function decodeJsonText(bytes: Uint8Array): string {
+export function decodeBackupText(bytes: Uint8Array): string {
   try {
     return new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8', { fatal: true }).decode(bytes);
   } catch (cause) {

@@ -55,8 +55,11 @@ export async function stageRestorePoint(
 }
 
 /** Stages an empty database in place of one that failed, whose files are kept. */
-export async function stageEmptyDatabase(driver: DatabaseDriver): Promise<void> {
+export async function stageEmptyDatabase(services: StorageServices): Promise<void> {
+  const driver = services.databaseDriver;
   finishStagedSwap(driver);
+  // If the failure was transient, this copy lets the user return from Settings.
+  await takeRestorePointBefore(services, 'restore', { allowsMissingRestorePoint: true });
   await writeDatabaseAtomically(driver, TEMPORARY_FILE_NAME, async () => {
     openDatabase(driver, TEMPORARY_FILE_NAME).close();
     return nameKeptFile(driver) + STAGED_SUFFIX;

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
+import { RefusalError } from '@/shared/refusal-error';
 import { Dialog } from '@/shared/ui/dialog';
-import { RestorePointError } from '../database/storage-errors';
+import { isDiskFullError, RestorePointError } from '../database/storage-errors';
 import { describeFailure } from '../workspace/describe-failure';
 import type { ReportProgress } from '../workspace/steps';
 import { useRunTask } from '../workspace/use-run-task';
@@ -37,7 +38,7 @@ export function useReplacement(): ReplacementRunner {
   function renderFailure(error: unknown, replacement: Replacement): ReactElement {
     const closeDialog = (): void => setFailure(null);
     if (!(error instanceof RestorePointError)) {
-      const message = describeFailure(error, replacement.failureSummary);
+      const message = describeWithRemedy(error, replacement.failureSummary);
       return (
         <Dialog
           title="Nothing was changed"
@@ -63,4 +64,10 @@ export function useReplacement(): ReplacementRunner {
     startReplacement: (replacement) => runReplacement(replacement, {}),
     dialog: progressDialog ?? (failure && renderFailure(failure.error, failure.replacement)),
   };
+}
+
+function describeWithRemedy(error: unknown, summary: string): string {
+  if (error instanceof RefusalError) return error.message;
+  const remedy = isDiskFullError(error) ? 'Free up some space, then try again.' : 'Try again.';
+  return `${describeFailure(error, summary)}. ${remedy}`;
 }

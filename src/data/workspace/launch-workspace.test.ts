@@ -140,7 +140,7 @@ describe('a damaged database', () => {
     driver.writeFile('kept-1.db', new Uint8Array([1]));
     driver.writeFile(DATABASE_FILE_NAME, GARBAGE);
 
-    await stageEmptyDatabase(driver);
+    await stageEmptyDatabase(services);
     await launchWorkspace(services);
 
     expect(['kept-1.db', 'kept-2.db'].map(driver.readFile)).toEqual([new Uint8Array([1]), GARBAGE]);

@@ -36,7 +36,7 @@ export function useRunTask(): TaskRunner {
   };
 
   const progressDialog = progress && (
-    <Dialog title={progress.title} message="Keep Mouillette open until this has finished.">
+    <Dialog title={progress.title} message="Keep Mouillette open meanwhile.">
       <ProgressBar label={progress.title} fraction={progress.fraction} />
     </Dialog>
   );

@@ -1,13 +1,17 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import Archive from 'lucide-react-native/icons/archive';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { postponeBackupReminder } from '@/data/actions/export-backup';
 import { selectBackupStatus } from '@/data/repositories/backup-status-repository';
 import { useFocusedQuery } from '@/data/workspace/use-query';
 import { useRunAction } from '@/data/workspace/use-run-action';
-import { Banner } from '@/shared/ui/banner';
-import { Button } from '@/shared/ui/button';
-import { Row } from '@/shared/ui/layout';
+import { SPACING } from '@/shared/theme/tokens';
+import { TextButton } from '@/shared/ui/button';
+import { Card } from '@/shared/ui/card';
+import { IconButton } from '@/shared/ui/icon-button';
+import { Column, Row } from '@/shared/ui/layout';
+import { Text } from '@/shared/ui/text';
 import { useToday } from '@/shared/use-today';
 import { useExportBackup } from './use-export-backup';
 
@@ -23,26 +27,31 @@ export function BackupReminder(): ReactElement | null {
     return null;
   }
   return (
-    <Banner
-      icon={Archive}
-      title="Time for a backup"
-      message="A month of your work is only on this phone."
-    >
+    <Card style={styles.card}>
       <Row>
-        <Button
-          label="Not now"
-          variant="raised"
-          isFlexible
-          onPress={() => runAction(postponeBackupReminder)}
-        />
-        <Button
+        <Column isFlexible>
+          <Text variant="secondaryStrong">Time for a backup</Text>
+          <Text variant="secondary" color="textMuted">
+            A month of work is only on this phone.
+          </Text>
+        </Column>
+        <TextButton
           label={isExporting ? 'Preparing…' : 'Export'}
           accessibilityLabel="Export backup"
-          variant="raised"
-          isFlexible
+          color="accent"
           onPress={exportBackup}
         />
+        <IconButton
+          icon={X}
+          label="Dismiss the backup reminder"
+          variant="muted"
+          onPress={() => runAction(postponeBackupReminder)}
+        />
       </Row>
-    </Banner>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { marginTop: SPACING.sm, paddingVertical: SPACING.sm, paddingRight: SPACING.xs },
+});

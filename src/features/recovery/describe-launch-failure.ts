@@ -48,7 +48,7 @@ export function describeLaunchFailure({ error, isCrash }: LaunchFailure): Failur
     const reason = describeFailure(error, "Couldn't make a restore point first");
     return {
       icon: RotateCcwClock,
-      title: 'Your data needs updating',
+      title: 'Update on hold',
       message: `This version stores your work in a new form. ${reason}. Nothing has been changed.`,
       remedy: 'migrate',
     };
@@ -56,9 +56,9 @@ export function describeLaunchFailure({ error, isCrash }: LaunchFailure): Failur
   if (isDiskFullError(error)) {
     return {
       icon: HardDrive,
-      title: "Your phone's storage is full",
+      title: 'Storage is full',
       message:
-        "Mouillette needs a little room to open your work. Free up some space, then retry. Don't delete the app: your formulas would go with it.",
+        "Mouillette needs a little room on this phone to open your work. Free up some space, then retry. Don't delete the app: your formulas would go with it.",
     };
   }
   if (isCrash) {

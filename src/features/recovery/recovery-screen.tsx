@@ -49,11 +49,11 @@ export function RecoveryScreen({ failure, restorePoints }: RecoveryScreenProps):
       question: 'Start with no formulas?',
       explanation:
         'The current file is kept aside, and so are any restore points. You can then import a backup from Settings.',
-      confirmLabel: 'Start empty',
+      confirmLabel: 'Start with none',
       progressTitle: 'Starting empty',
       failureSummary: "Couldn't start empty",
       successMessage: 'To import a backup, go to Settings',
-      stage: () => stageEmptyDatabase(services.databaseDriver),
+      stage: () => stageEmptyDatabase(services),
     });
   }
 

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import type { ReplacementOptions } from '@/data/restore-points/take-restore-point';
 import { useReplacement } from '@/data/restore-points/use-replacement';
-import { useRelaunch } from './relaunch-context';
 import type { ReportProgress } from '@/data/workspace/steps';
 import { Dialog } from '@/shared/ui/dialog';
 import { useShowToast } from '@/shared/ui/toast-context';
+import { useRelaunch } from './relaunch-context';
 
 interface SwapWording {
   question: string;

@@ -11,12 +11,14 @@ import { ErrorBoundary } from './error-boundary';
 import { RecoveryScreen } from './recovery-screen';
 import { RelaunchContext, type Relaunch } from './relaunch-context';
 import { useAutomaticRestorePoints } from './use-automatic-restore-points';
+import { useResetNavigation } from './use-reset-navigation';
 
 type Launch = { workspace: Workspace } | { failure: LaunchFailure; restorePoints: RestorePoint[] };
 
 /** Renders `children` once the workspace is open, and the recovery screen when it fails or they throw. */
 export function WorkspaceProvider({ children }: { children: ReactNode }): ReactElement | null {
   const services = useServices();
+  const resetNavigation = useResetNavigation();
   const [launch, setLaunch] = useState<Launch>();
   const [relaunchCount, setRelaunchCount] = useState(0);
   const workspace = launch && 'workspace' in launch ? launch.workspace : undefined;
@@ -35,6 +37,7 @@ export function WorkspaceProvider({ children }: { children: ReactNode }): ReactE
     const nextLaunch = await attemptLaunch(services, options, workspace);
     setLaunch(nextLaunch);
     setRelaunchCount((count) => count + 1);
+    resetNavigation();
     return 'workspace' in nextLaunch;
   };
 
