@@ -67,7 +67,7 @@ test('keeps enantiomers apart', () => {
 test.each([
   ['Cinnamon leaf', 'cinnamon-bark'],
   ['Patchouly', 'patchouli'],
-  ['Calone', undefined],
+  ['Rose oxide', undefined],
 ])('suggests for %j', (name, materialId) => {
   expect(createMaterialSuggester([...BUILT_IN_MATERIALS])(name)?.id).toBe(materialId);
 });

@@ -61,6 +61,15 @@ export function isSectionLabel(text: string): boolean {
   );
 }
 
+/** A line about the formula, which is neither a row nor its title: "Date: 3 May", or a link. */
+export function isNoteLine(text: string): boolean {
+  return [
+    /^(?:notes?|comments?|date|created|exported|author|by|perfumer|source|version|batch(?: size)?|concentration|strength|description|maceration) ?: *\S/i,
+    /^(?:trial \d+, )?\(?(?:all )?parts by (?:weight|volume)(?:\)?|, from Mouillette)$/i,
+    /^https?:\/\/\S+$/,
+  ].some((pattern) => pattern.test(text));
+}
+
 /** What spreadsheets and other apps write in a cell that has no value. */
 export function isPlaceholder(text: string): boolean {
   return /^(?:[-–—?]*|n\/?a|none|null|unknown)$/i.test(text);

@@ -1,3 +1,4 @@
+import { BUILT_IN_MATERIALS } from '@/data/reference/built-in-materials';
 import { assertWithinLimit } from '@/data/workspace/assert-within-limit';
 import { sumBy } from '@/shared/formulation/arithmetic';
 import { RefusalError } from '@/shared/refusal-error';
@@ -23,6 +24,7 @@ export function readImport(text: string, options: ReadingOptions = {}): Draft {
   if (formulas.length + materials.length === 0 && !options.columnRoles) {
     throw new RefusalError('There are no formulas or materials in this, only headings.');
   }
+  assertWithinLimit('materials', materials.length - BUILT_IN_MATERIALS.length);
   assertWithinLimit('formulas', formulas.length);
   assertWithinLimit(
     'rowsPerWorkspace',

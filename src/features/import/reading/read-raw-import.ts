@@ -11,11 +11,18 @@ import { readText } from './text/read-text';
 
 const MAX_LISTED_NAME_WORD_COUNT = 6;
 
+/** Removes invisible marks and Markdown code fences, and unifies line ends and full-width digits. */
+function normalizeText(text: string): string {
+  return text
+    .replace(/[\u200b\u200e\u200f\ufeff\x1a]/g, '')
+    .replace(/\r\n?|[\u2028\u2029]/g, '\n')
+    .replace(/^```\w*$/gm, '')
+    .replace(/[０-９．％]/g, (character) => character.normalize('NFKC'));
+}
+
 /** Chooses the reader by the content, since file names and types are unreliable. */
 export function readRawImport(sourceText: string, chosenRoles?: ColumnRole[]): RawImport {
-  const text = sourceText
-    .replace(/[\u200b-\u200f\ufeff\x1a]/g, '')
-    .replace(/\r\n?|[\u2028\u2029]/g, '\n');
+  const text = normalizeText(sourceText);
   const exportedImport = readExportedText(text);
   if (exportedImport) return exportedImport;
   if (/^(?:\[\s*)?\{/.test(text.trimStart())) return readVaultJson(text);

@@ -3,6 +3,7 @@ import { RefusalError } from '@/shared/refusal-error';
 import { extractNameDilution } from './extract-dilution';
 import { isPlaceholder } from './labels';
 import type { RawFormula, RawImport } from './raw-import';
+import { shortenCell } from './table/read-cells';
 
 const fieldSchema = z
   .union([z.string(), z.number(), z.boolean()])
@@ -53,7 +54,11 @@ export function readVaultJson(text: string): RawImport {
     const formulaId = row.fid || row.name;
     const formula = formulasById.get(formulaId) ?? { name: row.name, notes: [], rows: [] };
     formulasById.set(formulaId, formula);
-    const { text: name, dilutionText, diluentText } = extractNameDilution(row.ingredient);
+    const {
+      text: name,
+      dilutionText,
+      diluentText,
+    } = extractNameDilution(shortenCell(row.ingredient));
     const isExcluded = ['1', 'true'].includes(row.exclude_from_calculation);
     const isNeat = row.concentration === '' || Number(row.concentration) === 100;
     formula.rows.push({

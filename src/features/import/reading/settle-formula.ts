@@ -90,7 +90,9 @@ export function settleFormula(
   );
   const baseUnits = rows.flatMap(({ unit }) => (unit ? UNITS[unit].base : []));
   const isByVolume =
-    baseUnits.length > 0 && baseUnits.every((unit) => unit === 'mL' || unit === 'drops');
+    baseUnits.length > 0
+      ? baseUnits.every((unit) => unit === 'mL' || unit === 'drops')
+      : formula.notes.some((note) => /parts by volume/i.test(note));
   const rowNotes = formula.rows.flatMap(({ name, note }) => (note ? `${name}: ${note}` : []));
   return {
     key,

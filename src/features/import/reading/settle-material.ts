@@ -10,7 +10,7 @@ import type { DraftMaterial } from './draft';
 import { findCasNumber } from './find-cas-number';
 import { findFamily, findTier, isPlaceholder } from './labels';
 import { parseNumber, parseSmallNumber, type DecimalSeparator } from './parse-number';
-import type { RawMaterial, TableColumn } from './raw-import';
+import type { RawMaterial, RawQuantity, TableColumn } from './raw-import';
 import { settleDilution } from './settle-dilution';
 import { convertToGrams, findPricedQuantity, splitPrice } from './settle-price';
 import { COLUMN_LABELS, type ColumnRole } from './table/column-roles';
@@ -26,9 +26,9 @@ function omitUndefined<Fields extends object>(fields: Fields): Partial<Fields> {
   ) as Partial<Fields>;
 }
 
-function splitList(cell: string): string[] {
+function splitList(cell: string, isVerbatim: boolean): string[] {
   return cell
-    .split(/[|;]|, /)
+    .split(isVerbatim ? ' | ' : /[|;]|, /)
     .map((text) => text.trim())
     .filter(Boolean);
 }
@@ -66,7 +66,7 @@ export function settleMaterial(
   // Stock and prices are kept for the neat material; a name such as "Ambroxan 10%" is a diluted stock.
   const strength = name !== cells.name ? dilution.dilutionPercent / 100 : 1;
   const density = specificGravity ?? TIER_DEFAULTS[defaultTier ?? 'Heart'].specificGravity;
-  const toNeatGrams = (quantity: Parameters<typeof convertToGrams>[0]): number =>
+  const toNeatGrams = (quantity: RawQuantity): number =>
     roundParts(convertToGrams(quantity, density, separator) * strength);
   const readGrams = (role: ColumnRole, cell: string): number =>
     toNeatGrams(splitQuantity(cell, findUnit(cells.unit ?? getHeader(role))));
@@ -94,8 +94,10 @@ export function settleMaterial(
     ceilingPercent: readCell('ceiling', MATERIAL.ceilingPercent, (cell) =>
       parseSmallNumber(splitQuantity(cell).text),
     ),
-    aliases: readCell('aliases', MATERIAL.aliases, splitList),
-    odorDescriptors: readCell('descriptors', MATERIAL.odorDescriptors, splitList),
+    aliases: readCell('aliases', MATERIAL.aliases, (cell) => splitList(cell, isVerbatim)),
+    odorDescriptors: readCell('descriptors', MATERIAL.odorDescriptors, (cell) =>
+      splitList(cell, isVerbatim),
+    ),
     notes:
       readCell('notes', MATERIAL.notes, (cell) => `${cell}\n${unreadCasNote}`.trim()) ??
       (unreadCasNote.slice(0, 200) || undefined),

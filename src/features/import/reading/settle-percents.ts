@@ -14,6 +14,9 @@ interface Pair {
   tolerance: number;
 }
 
+const USUAL_DILUTION_PERCENTS = [0.1, 1, 2, 5, 10, 20, 50, 100];
+const MIN_AGREEING_FRACTION = 0.6;
+
 function agrees({ amount, percent, tolerance }: Pair, total: number): boolean {
   return Math.abs((amount / total) * 100 - percent) < tolerance;
 }
@@ -55,13 +58,18 @@ export function settlePercents(
     .map((total) => pairs.filter((pair) => agrees(pair, total)))
     .sort((first, second) => second.length - first.length);
   const doAllAgree = agreeingPairs.length === pairs.length;
-  const doMostAgree = agreeingPairs.length >= Math.max(2, pairs.length * 0.6);
-  if (!doAllAgree && !doMostAgree) return meanings;
+  const isOnEveryRow = rows.every(
+    (row, index) => row.percentText !== undefined || !amounts[index] || findSolvent(row.name),
+  );
+  // "Ambroxan 10 (10%)" agrees with a total of 100 by coincidence; "Hedione 37 (37%)" does not.
+  const isBeyondCoincidence =
+    agreeingPairs.length >= Math.max(2, pairs.length * MIN_AGREEING_FRACTION) &&
+    agreeingPairs.some(({ percent }) => !USUAL_DILUTION_PERCENTS.includes(percent));
+  const areShares = (doAllAgree && isOnEveryRow) || isBeyondCoincidence;
+  if (!areShares && !doAllAgree) return meanings;
 
-  // A lone agreeing percentage, as in "Ambroxan 10 (10%)" of 100 parts, may be a coincidence.
-  const isLone = pairs.length === 1 && amounts.filter(Boolean).length > 1;
   for (const pair of pairs) {
-    meanings[pair.rowIndex] = agreeingPairs.includes(pair) && !isLone ? 'share' : 'unclear';
+    meanings[pair.rowIndex] = areShares && agreeingPairs.includes(pair) ? 'share' : 'unclear';
   }
   return meanings;
 }

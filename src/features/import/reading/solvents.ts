@@ -17,7 +17,7 @@ export const SOLVENT_SOURCE = Object.values(SOLVENT_SOURCES).join('|');
 
 /** Recognized after a percentage, so that they are reported and not taken for part of the name. */
 export const UNSUPPORTED_DILUENT_SOURCE =
-  'bb|benzyl (?:benzoate|alcohol)|mct|fco|dpm|dpgme|triacetin|hercolyn(?: d)?';
+  'bb|benzyl (?:benzoate|alcohol)|mct(?: oil)?|fco|dpm|dpgme|triacetin|hercolyn(?: d)?';
 
 const GRADE_SOURCE = String.raw`(?:[ ,]*(?:9\d(?:[.,]\d)? ?(?:%|°|vol)*|(?:190|200) proof|solvent|carrier|sda? ?-?40-?b))*`;
 const SOLVENT_PATTERNS = SOLVENTS.map((solvent) => ({

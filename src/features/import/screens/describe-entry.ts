@@ -1,4 +1,5 @@
 import type { NumberFormatter } from '@/shared/format/number-formatter';
+import { materialSchema } from '@/shared/formulation/records/material';
 import { SOLVENT_PROPERTIES } from '@/shared/formulation/vocabulary';
 import type { ReviewMaterial, ReviewRow } from '../review/review';
 import { quoteText } from './describe-problem';
@@ -10,7 +11,9 @@ const DISPOSAL_LABELS = {
 };
 
 export function isUnread(entry: ReviewRow | ReviewMaterial): boolean {
-  return 'fields' in entry ? entry.name === '' : entry.parts === undefined;
+  return 'fields' in entry
+    ? !materialSchema.shape.name.safeParse(entry.name).success
+    : entry.parts === undefined;
 }
 
 export function getEntryTitle(entry: ReviewRow | ReviewMaterial): string {
@@ -26,19 +29,17 @@ function listRowDetails(row: ReviewRow, { formatNumber }: NumberFormatter): stri
   return row.dilutionPercent < 100 ? [dilution, row.tier] : [row.tier];
 }
 
-function listMaterialDetails(
-  material: ReviewMaterial,
-  { formatNumber }: NumberFormatter,
-): string[] {
-  if (material.solvent) return ['Built in as a solvent, so not added'];
-  if (material.isRepeated) return ['Listed twice, added once'];
-  const { fields, inventory, match, tier } = material;
-  const stock =
-    typeof inventory.stockGrams === 'number' ? `${formatNumber(inventory.stockGrams, 3)} g` : [];
-  const identity = match.material
-    ? ['Already in your materials']
-    : [fields.family ?? 'Other', tier, fields.casNumber ?? []];
-  return [...identity, stock, inventory.supplier ?? []].flat();
+function listMaterialDetails({
+  solvent,
+  isRepeated,
+  match,
+  fields,
+  tier,
+}: ReviewMaterial): string[] {
+  if (solvent) return ['Built in as a solvent, so not added'];
+  if (isRepeated) return ['Listed twice, added once'];
+  if (match.material) return ['Already in your materials'];
+  return [fields.family ?? 'Other', tier, fields.casNumber ?? []].flat();
 }
 
 /** Returns the line under an entry's title: how it was read, or what became of it. */
@@ -48,8 +49,7 @@ export function describeEntry(
 ): string {
   if (entry.disposal) return DISPOSAL_LABELS[entry.disposal];
   if (isUnread(entry)) return 'Not read';
-  const details =
-    'fields' in entry ? listMaterialDetails(entry, formatter) : listRowDetails(entry, formatter);
+  const details = 'fields' in entry ? listMaterialDetails(entry) : listRowDetails(entry, formatter);
   const source = getEntryTitle(entry) === entry.name ? [] : [`from ${quoteText(entry.name)}`];
   return [...details, ...source].join(' · ');
 }

@@ -1,9 +1,11 @@
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useOpenRequest } from '@/data/requests/use-request';
 import { useWorkspace } from '@/data/workspace/workspace-context';
 import type { Material } from '@/shared/formulation/records/material';
-import { TextButton } from '@/shared/ui/button';
 import { ListCard } from '@/shared/ui/card';
+import { Chip } from '@/shared/ui/chip';
 import { DecimalRow } from '@/shared/ui/decimal-row';
 import { Dialog } from '@/shared/ui/dialog';
 import { Column, Row } from '@/shared/ui/layout';
@@ -77,10 +79,23 @@ export function EntryDialog({ entry, session, onClose }: EntryDialogProps): Reac
           ? `${quoteText(entry.sourceText)} ${entry.fault}.`
           : `Read from ${quoteText(entry.sourceText)}`
       }
-      actions={[{ label: 'Save', onPress: save }]}
+      actions={[{ label: !row && entry.fault ? 'Import what was read' : 'Save', onPress: save }]}
       onClose={onClose}
     >
       <Column gap="md">
+        <Row isWrapping>
+          {row?.mayBeTitle && (
+            <Chip label="Use as the title" onPress={() => applyEdit({ disposal: 'title' })} />
+          )}
+          {row && (
+            <Chip
+              label="Keep as a note"
+              icon={NotebookPen}
+              onPress={() => applyEdit({ disposal: 'note' })}
+            />
+          )}
+          <Chip label="Leave out" icon={X} onPress={() => applyEdit({ disposal: 'leftOut' })} />
+        </Row>
         <TextField
           label="Name"
           value={values.name}
@@ -133,19 +148,6 @@ export function EntryDialog({ entry, session, onClose }: EntryDialogProps): Reac
             onBrowse={browseMaterials}
           />
         )}
-        <Row gap="lg" justify="center" isWrapping>
-          {row?.mayBeTitle && (
-            <TextButton label="Use as the title" onPress={() => applyEdit({ disposal: 'title' })} />
-          )}
-          {row && (
-            <TextButton label="Keep as a note" onPress={() => applyEdit({ disposal: 'note' })} />
-          )}
-          <TextButton
-            label="Leave out"
-            color="danger"
-            onPress={() => applyEdit({ disposal: 'leftOut' })}
-          />
-        </Row>
       </Column>
     </Dialog>
   );

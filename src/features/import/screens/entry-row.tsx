@@ -41,6 +41,29 @@ function EntryStatus({ entry }: Pick<EntryRowProps, 'entry'>): ReactElement | nu
   );
 }
 
+function InventoryLine({
+  material,
+  pricedGrams,
+}: {
+  material: ReviewMaterial;
+  pricedGrams: number;
+}): ReactElement | null {
+  const { formatNumber } = useFormatter();
+  const formatMoney = useFormatMoney();
+  const { price, inventory } = material;
+  const details = [
+    price && `${formatMoney(price.amount)} for ${formatNumber(price.grams ?? pricedGrams, 3)} g`,
+    typeof inventory.stockGrams === 'number' && `${formatNumber(inventory.stockGrams, 3)} g left`,
+    inventory.supplier,
+  ].filter(Boolean);
+  if (details.length === 0) return null;
+  return (
+    <Text variant="secondary" color="textMuted">
+      {details.join(' · ')}
+    </Text>
+  );
+}
+
 export function EntryRow({
   entry,
   suggestMaterial,
@@ -48,10 +71,8 @@ export function EntryRow({
   onPress,
 }: EntryRowProps): ReactElement {
   const formatter = useFormatter();
-  const formatMoney = useFormatMoney();
   const suggestion = isNewMaterial(entry) ? suggestMaterial(entry.name) : undefined;
   const row = 'fields' in entry || entry.disposal ? undefined : entry;
-  const price = 'fields' in entry && !entry.disposal && !entry.solvent ? entry.price : undefined;
   return (
     <Touchable onPress={onPress} style={listRowStyles.row}>
       <Column isFlexible>
@@ -61,11 +82,8 @@ export function EntryRow({
         <Text variant="secondary" color="textMuted">
           {describeEntry(entry, formatter)}
         </Text>
-        {price && (
-          <Text variant="secondary" color="textMuted">
-            {formatMoney(price.amount)} for {formatter.formatNumber(price.grams ?? pricedGrams, 3)}{' '}
-            g
-          </Text>
+        {'fields' in entry && !entry.disposal && !entry.solvent && (
+          <InventoryLine material={entry} pricedGrams={pricedGrams} />
         )}
         {suggestion && (
           <Text variant="secondary" color="accent">

@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
-import { formulaHeaderSchema } from '@/shared/formulation/records/formula';
 import type { PartsBasis } from '@/shared/formulation/vocabulary';
 import { ListCard } from '@/shared/ui/card';
-import { FieldError } from '@/shared/ui/field-frame';
-import { Input } from '@/shared/ui/input';
+import { FormulaNameField } from '@/shared/ui/formula-name-field';
 import { Column } from '@/shared/ui/layout';
 import { SegmentedControl, type Option } from '@/shared/ui/segmented-control';
 import { SwitchRow } from '@/shared/ui/switch-row';
 import { Text } from '@/shared/ui/text';
-import { useTextField } from '@/shared/ui/use-autosave-field';
 import type { NumberFormatter } from '@/shared/format/number-formatter';
 import { useFormatter } from '@/shared/use-formatter';
 import type { FormulaEdit } from '../review/decisions';
@@ -35,18 +32,12 @@ export function describeFormula(
     .join(' · ');
 }
 
-/** The heading of an import that holds one formula. Its name can be typed over. */
+/** The heading of an import that holds one formula. */
 export function FormulaTitle({ formula, onEdit }: FormulaProps): ReactElement {
   const formatter = useFormatter();
-  const { inputProps, error } = useTextField({
-    value: formula.name,
-    schema: formulaHeaderSchema.shape.name,
-    onSave: (name) => onEdit({ name }),
-  });
   return (
     <Column>
-      <Input label="Formula name" variant="screenTitle" returnKeyType="done" {...inputProps} />
-      <FieldError message={error} />
+      <FormulaNameField name={formula.name} onSave={(name) => onEdit({ name })} />
       <Text variant="secondary" color="textMuted">
         {describeFormula(formula, formatter)}
       </Text>

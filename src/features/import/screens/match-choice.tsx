@@ -21,16 +21,26 @@ export function MatchChoice({
   onBrowse,
 }: MatchChoiceProps): ReactElement {
   const material = matchedMaterial ?? suggestedMaterial;
+  if (!material) {
+    return (
+      <ListCard>
+        <ListRow
+          title="Added as a new material"
+          subtitle="Match one of yours instead"
+          onPress={onBrowse}
+        />
+      </ListCard>
+    );
+  }
   return (
     <ListCard>
-      {material && (
-        <RadioRow
-          title={material.name}
-          subtitle={matchedMaterial ? undefined : 'Similar name, so check that it is the same'}
-          isSelected={value?.id === material.id}
-          onPress={() => onChange(material)}
-        />
-      )}
+      {' '}
+      <RadioRow
+        title={material.name}
+        subtitle={matchedMaterial ? undefined : 'Only a similar name'}
+        isSelected={value?.id === material.id}
+        onPress={() => onChange(material)}
+      />
       <RadioRow
         title="Add as a new material"
         isSelected={value === null}

@@ -37,14 +37,17 @@ export function ProblemsBanner({
       ? problem.entry.key
       : [],
   );
-  const hasMore = problems.length > PREVIEW_COUNT;
+  const readKeys = problems.flatMap((problem) =>
+    problem.kind === 'entryFault' && !isUnread(problem.entry) ? problem.entry.key : [],
+  );
+  const canToggleList = areAllListed || problems.length > PREVIEW_COUNT;
   return (
     <Banner
       tone="warning"
       title={formatter.formatCount(problems.length, 'thing needs you', 'things need you')}
     >
       <Column style={styles.list}>
-        {problems.slice(0, PREVIEW_COUNT).map((problem) => (
+        {(areAllListed ? [] : problems.slice(0, PREVIEW_COUNT)).map((problem) => (
           <Touchable key={problem.key} onPress={() => onFix(problem)}>
             <Row gap="md" style={styles.problem}>
               <Text variant="secondary" color="warning" isFlexible>
@@ -57,7 +60,7 @@ export function ProblemsBanner({
           </Touchable>
         ))}
       </Column>
-      {hasMore && (
+      {canToggleList && (
         <Button
           label={areAllListed ? 'Hide the full list' : 'List them all'}
           variant="raised"
@@ -70,6 +73,15 @@ export function ProblemsBanner({
           variant="raised"
           onPress={() =>
             session.decide((decisions) => editRows(decisions, unreadKeys, { disposal: 'note' }))
+          }
+        />
+      )}
+      {areAllListed && readKeys.length > 1 && (
+        <Button
+          label={`Accept ${formatter.formatCount(readKeys.length, 'line')} as read`}
+          variant="raised"
+          onPress={() =>
+            session.decide((decisions) => editRows(decisions, readKeys, { isChecked: true }))
           }
         />
       )}

@@ -3,7 +3,7 @@ import { unescapeCell } from '@/shared/format/spreadsheet-text';
 import { RefusalError } from '@/shared/refusal-error';
 import { isTotalLabel } from '../labels';
 import { parseNumber } from '../parse-number';
-import { splitQuantity } from '../units';
+import { splitQuantity, UNIT_SOURCE } from '../units';
 import { findColumnRole } from './column-roles';
 
 export interface Table {
@@ -19,6 +19,10 @@ const SPACES = '  ';
 const DELIMITERS = ['\t', ';', ',', '|', SPACES];
 const HEADER_SEARCH_LENGTH = 8000;
 const MAX_NUMBER_CELL_LENGTH = 30;
+const UNIT_CELL_PATTERN = new RegExp(
+  `^[([]?(?:(?:[€$£]|[a-z]{1,3})/)?(?:${UNIT_SOURCE})[)\\]]?$`,
+  'i',
+);
 
 function cleanCell(cell: string, delimiter: string): string {
   const text = delimiter === '|' ? cell.replace(/\*\*|`/g, '') : cell;
@@ -104,7 +108,17 @@ export function findHeadedTable(text: string): Table | undefined {
       'A cell has a quotation mark (") that is never closed, so the rows after it run together. Remove it, or save the sheet as CSV again.',
     );
   }
-  return { titleRows: rows.slice(0, best.index), headers, rows: bodyRows };
+  return mergeUnitsRow({ titleRows: rows.slice(0, best.index), headers, rows: bodyRows });
+}
+
+/** A row of units under the header, such as "%" and "(g)", is part of the header. */
+function mergeUnitsRow(table: Table): Table {
+  const [firstRow = [], ...rows] = table.rows;
+  const unitCells = firstRow.filter(Boolean);
+  if (unitCells.length === 0 || !unitCells.every((cell) => UNIT_CELL_PATTERN.test(cell)))
+    return table;
+  const headers = table.headers.map((header, index) => `${header} ${firstRow[index] ?? ''}`.trim());
+  return { ...table, headers, rows };
 }
 
 /** Returns the rows of a spreadsheet without a header: most have several cells, one a number. */

@@ -1,54 +1,30 @@
 import type { PartsBasis, Tier } from '@/shared/formulation/vocabulary';
 import { findTier, isPlaceholder, isSectionLabel, isSubtotalLabel, isTotalLabel } from '../labels';
 import { parseSmallNumber } from '../parse-number';
-import type { RawFormula, RawMaterial, RawRow, TableColumn } from '../raw-import';
-import { findUnit, splitQuantity } from '../units';
-import { findColumnRole } from './column-roles';
+import type { RawFormula, RawMaterial, RawQuantity, RawRow, TableColumn } from '../raw-import';
+import { findUnit, splitQuantity, type Unit } from '../units';
 import { isNumberCell, type Table } from './find-table';
 import { hasExtraCells, readCells, shortenCell } from './read-cells';
 import { isExportedMaterial, readTableRow } from './read-table-row';
+import { splitBlocks } from './split-blocks';
 
-type Title = Pick<RawFormula, 'name' | 'notes'>;
+type Cells = RawMaterial['cells'];
 
-/** The summary that Perfumers Vault writes above its header, and Excel's delimiter hint. */
-const GENERATED_ROW_PATTERN = /^(?:ingredients: \d+|sep=.?)$/i;
-
-function readTitle(titleRows: string[][]): Title {
-  const rows = titleRows
-    .map((cells) => cells.filter(Boolean))
-    .filter(([firstCell = '']) => !GENERATED_ROW_PATTERN.test(firstCell));
-  const labelledRow = rows.find(([label = '']) =>
-    ['name', 'formula'].includes(findColumnRole(label)),
-  );
-  const titleRow = labelledRow?.[1] ? labelledRow : rows[0];
-  const [name = '', ...otherCells] =
-    titleRow?.slice(titleRow === labelledRow && titleRow[1] ? 1 : 0) ?? [];
-  const otherRows = [otherCells, ...rows.filter((cells) => cells !== titleRow)];
-  return {
-    name: name.replace(/^#+ |^(?:formula|name|title): /i, ''),
-    notes: otherRows.map((cells) => cells.join(' ')),
-  };
+/** What is the same for every row that is read with one amount column. */
+interface AmountColumn {
+  index: number;
+  header: string;
+  unit?: Unit;
+  /** Each of several amount columns is a version. */
+  isVersion: boolean;
+  hasFractionDilutions: boolean;
 }
 
-/** Splits a sheet in which each formula repeats the header, under its own title. */
-function splitBlocks({ titleRows, headers, rows }: Table): { title: Title; rows: string[][] }[] {
-  const headerText = headers.join().toLowerCase();
-  let block = { title: readTitle(titleRows), rows: [] as string[][] };
-  const blocks = [block];
-  for (const row of rows) {
-    if (row.length !== headers.length || row.join().toLowerCase() !== headerText) {
-      block.rows.push(row);
-      continue;
-    }
-    const previousCells = block.rows.at(-1)?.filter(Boolean) ?? [];
-    const [titleText = ''] = previousCells;
-    if (previousCells.length !== 1 || findTier(titleText) || isTotalLabel(titleText)) continue;
-    block.rows.pop();
-    block = { title: readTitle([previousCells]), rows: [] };
-    blocks.push(block);
-  }
-  return blocks;
-}
+type Content =
+  | { kind: 'total'; total?: RawQuantity }
+  | { kind: 'heading'; tier?: Tier }
+  | { kind: 'row'; row: Omit<RawRow, 'key'> }
+  | { kind: 'skipped' };
 
 function readPartsBasis(header: string): PartsBasis | undefined {
   if (/\bvol/i.test(header)) return 'volume';
@@ -65,88 +41,97 @@ function hasFractionDilutions(rows: string[][], columns: TableColumn[]): boolean
   return values.every((value) => value <= 1) && values.some((value) => value < 1);
 }
 
-function findLabel(row: string[], cells: RawMaterial['cells']): string {
+/** A total or a tier heading may be in the name's column or, without a name, in any other. */
+function findLabel(row: string[], cells: Cells): string {
   if (isExportedMaterial(cells)) return '';
+  const groupCells = [cells.formula, cells.version];
   const label =
-    cells.name ?? row.find((cell) => cell && cell !== cells.formula && cell !== cells.version);
+    cells.name ?? row.find((cell) => cell && (!groupCells.includes(cell) || isTotalLabel(cell)));
   return shortenCell(label).replace(/\([^()]*\)/, '');
 }
 
-/** Reads the formulas whose amounts are in the column at `amountIndex`. */
-function readAmountColumn(table: Table, columns: TableColumn[], amountIndex: number): RawFormula[] {
-  const amountHeader = columns[amountIndex]?.header ?? '';
-  const isOneOfSeveral = columns.filter(({ role }) => role === 'amount').length > 1;
-  const unit = findUnit(amountHeader);
-  const partsBasis = readPartsBasis(amountHeader);
-  const areDilutionsAmbiguous = hasFractionDilutions(table.rows, columns);
+function classifyRow(
+  row: string[],
+  columns: TableColumn[],
+  amountColumn: AmountColumn,
+  isLastRow: boolean,
+): Content {
+  const cells = readCells(row, columns);
+  const amountCell = shortenCell(row[amountColumn.index]);
+  const unit = cells.unit === undefined ? amountColumn.unit : findUnit(cells.unit);
+  const amount = isPlaceholder(amountCell) ? undefined : splitQuantity(amountCell, unit);
+  const label = findLabel(row, cells);
+
+  const isUnlabelledTotal = isLastRow && !cells.name && isNumberCell(label);
+  if (isTotalLabel(label) || isUnlabelledTotal) return { kind: 'total', total: amount };
+  if (!amount && (findTier(label) || isSectionLabel(label)))
+    return { kind: 'heading', tier: findTier(label) };
+  const isInOtherVersionsOnly = amountColumn.isVersion && !amount && cells.amount !== undefined;
+  const isBlank = label === '' && !cells.name && !amount;
+  if (isSubtotalLabel(label) || isInOtherVersionsOnly || isBlank) return { kind: 'skipped' };
+
+  const sourceText = [cells.name ?? label, cells.dilution, amountCell].filter(Boolean).join(' ');
+  const rawRow = { ...readTableRow(cells), sourceText, amount };
+  if (hasExtraCells(row, columns)) {
+    rawRow.sourceText = row.filter(Boolean).join(', ');
+    rawRow.fault = 'has more cells than the header';
+  } else if (amountColumn.hasFractionDilutions && isNumberCell(cells.dilution ?? '')) {
+    rawRow.fault = 'has a dilution that could be a fraction or a percentage';
+  } else if (!unit && !isPlaceholder(cells.unit ?? '')) {
+    rawRow.fault = `has the unknown unit ${cells.unit}`;
+  }
+  return { kind: 'row', row: rawRow };
+}
+
+function readAmountColumn(
+  table: Table,
+  columns: TableColumn[],
+  amountColumn: AmountColumn,
+): RawFormula[] {
+  const nameIndex = columns.findIndex(({ role }) => role === 'formula');
+  const versionIndex = columns.findIndex(({ role }) => role === 'version');
+  const partsBasis = readPartsBasis(amountColumn.header);
+  const defaultVersion = amountColumn.isVersion ? amountColumn.header : undefined;
   const formulasByKey = new Map<string, RawFormula>();
 
   for (const [blockIndex, { title, rows }] of splitBlocks(table).entries()) {
-    let name = title.name;
-    let version = isOneOfSeveral ? amountHeader : undefined;
+    let { name } = title;
+    let version = defaultVersion;
     let tier: Tier | undefined;
     for (const [rowIndex, row] of rows.entries()) {
-      const cells = readCells(row, columns);
+      const content = classifyRow(row, columns, amountColumn, rowIndex === rows.length - 1);
       // A blank formula or version cell continues the one above it.
-      const isLabelRow = !cells.name && isTotalLabel(cells.formula ?? cells.version ?? '');
-      if (!isLabelRow) {
-        if (cells.formula && cells.formula !== name && !isOneOfSeveral) version = undefined;
-        name = cells.formula ?? name;
-        version = cells.version ?? version;
+      if (content.kind !== 'total') {
+        const nextName = row[nameIndex] || name;
+        version = row[versionIndex] || (nextName === name ? version : defaultVersion);
+        name = nextName;
       }
-      const formulaKey = JSON.stringify([blockIndex, name, version]);
-      const formula = formulasByKey.get(formulaKey) ?? {
-        name,
-        version,
-        partsBasis,
-        notes: [...title.notes],
-        rows: [],
-      };
-      if (!formulasByKey.has(formulaKey)) tier = undefined;
-      formulasByKey.set(formulaKey, formula);
-
-      const amountCell = shortenCell(row[amountIndex]);
-      const amount = isPlaceholder(amountCell)
-        ? undefined
-        : splitQuantity(amountCell, findUnit(cells.unit ?? '') ?? unit);
-      const label = findLabel(row, cells);
-      const isUnlabelledTotal = label === amountCell && !cells.name && rowIndex === rows.length - 1;
-      if (isLabelRow || isTotalLabel(label) || isUnlabelledTotal) {
-        formula.total = amount;
-        continue;
+      const formulaKey = `${blockIndex}\n${name}\n${version}`;
+      let formula = formulasByKey.get(formulaKey);
+      if (!formula) {
+        formula = { name, version, partsBasis, notes: title.notes, rows: [] };
+        formulasByKey.set(formulaKey, formula);
+        tier = undefined;
       }
-      if (!amount && (findTier(label) || isSectionLabel(label))) {
-        tier = findTier(label);
-        continue;
+      if (content.kind === 'total') formula.total = content.total;
+      if (content.kind === 'heading') tier = content.tier;
+      if (content.kind === 'row') {
+        const key = `${amountColumn.index}.${blockIndex}.${rowIndex}`;
+        formula.rows.push({ ...content.row, key, tier: content.row.tier ?? tier });
       }
-      // A version leaves out the materials whose cell is blank, but some version must use each.
-      const isUnused =
-        isOneOfSeveral && columns.some(({ role }, index) => role === 'amount' && row[index]);
-      const hasNoRowContent = label === '' && !cells.name && !amount;
-      if (isSubtotalLabel(label) || hasNoRowContent || (!amount && isUnused)) continue;
-
-      const rawRow: RawRow = {
-        ...readTableRow(cells),
-        key: `${amountIndex}.${blockIndex}.${rowIndex}`,
-        sourceText: [cells.name ?? label, cells.dilution, amountCell].filter(Boolean).join(' '),
-        amount,
-      };
-      rawRow.tier ??= tier;
-      if (hasExtraCells(row, columns)) {
-        rawRow.sourceText = row.filter(Boolean).join(', ');
-        rawRow.fault = 'has more cells than the header';
-      } else if (areDilutionsAmbiguous && cells.dilution) {
-        rawRow.fault = 'has a dilution that could be a fraction or a percentage';
-      }
-      formula.rows.push(rawRow);
     }
   }
   return [...formulasByKey.values()].filter(({ rows }) => rows.length > 0);
 }
 
-/** Several amount columns are versions of one formula. */
 export function readFormulaTable(table: Table, columns: TableColumn[]): RawFormula[] {
-  return columns.flatMap(({ role }, index) =>
-    role === 'amount' ? readAmountColumn(table, columns, index) : [],
+  const shared = {
+    isVersion: columns.filter(({ role }) => role === 'amount').length > 1,
+    hasFractionDilutions: hasFractionDilutions(table.rows, columns),
+  };
+  return columns.flatMap(({ role, header }, index) =>
+    role === 'amount'
+      ? readAmountColumn(table, columns, { ...shared, index, header, unit: findUnit(header) })
+      : [],
   );
 }

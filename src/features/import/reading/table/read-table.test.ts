@@ -36,6 +36,9 @@ test.each([
   ['percentages as amounts', 'Name;Strength;Percent\nCalone;10%;2.5%\nOrange, bitter;100%;7.5%'],
   ['parts beside grams', 'Name;Parts;Grams\nCalone 10%;2.5;0.25\nOrange, bitter;7.5;0.75'],
   ['a unit column', 'Name;Amount;Unit\nCalone 10%;2500;mg\nOrange, bitter;7.5;g'],
+  ['a row of units', 'Name;Dilution;Amount\n;%;(g)\nCalone;10;2.5\nOrange, bitter;;7.5'],
+  ['a code fence', '```csv\nName;Parts\nCalone 10%;2.5\nOrange, bitter;7.5\n```'],
+  ['full-width digits', 'Name;Parts\nCalone １０％;２.５\nOrange, bitter;7.5'],
   ['a repeated header', 'Name;Parts\nCalone 10%;2.5\nName;Parts\nOrange, bitter;7.5'],
   ['no header', 'Calone\t10%\t2.5\nOrange, bitter\t\t7.5'],
   [
@@ -67,6 +70,7 @@ test('ignores the diluent of a neat row', () => {
 test.each([
   ['Sea breeze,\n,\nName,Parts\nCalone,5', 'Sea breeze'],
   ['Date:,3 May\nFormula:,Sea breeze\nName,Parts\nCalone,5', 'Sea breeze'],
+  ['Date: 3 May\nName,Parts\nCalone,5', 'Untitled'],
   ['Name,Ingredient,Parts\nSea breeze,Calone,5', 'Sea breeze'],
 ])('takes the name from %j', (text, name) => {
   expect(summarizeImport(text).names).toEqual([name]);
@@ -126,6 +130,7 @@ test.each([
   ],
   ['Name,Grams,Dilution\nCalone 1%,5,10', 'has two different dilutions'],
   ['Name,Grams\nCalone,"1,000"\nIndole,250', 'ambiguousNumber'],
+  ['Name,Amount,Unit\nCalone,1,tsp', 'has the unknown unit tsp'],
   ['Name,Grams\nCalone,1\nTotal,2', 'totalMismatch'],
   ['Name,Monday\nCalone,5\nIndole,7', 'inferredColumns'],
   ['Calone\t10\t5\nIndole\t100\t7', 'inferredColumns'],

@@ -1,6 +1,6 @@
 import type { Tier } from '@/shared/formulation/vocabulary';
 import { hasLetters } from '../extract-dilution';
-import { findTier, isSectionLabel, isSubtotalLabel, isTotalLabel } from '../labels';
+import { findTier, isNoteLine, isSectionLabel, isSubtotalLabel, isTotalLabel } from '../labels';
 import type { RawQuantity } from '../raw-import';
 import { isHeaderLine } from '../table/column-roles';
 import { cleanLines, MAX_LINE_LENGTH, type Line } from './clean-lines';
@@ -18,8 +18,6 @@ export type Entry = Content & { line: Line };
 
 const DEFAULT_STYLE: LineStyle = { isAmountFirst: false, isAmountPercent: false };
 const TITLE_PATTERN = /^(?:formula(?: name)?|name|title|recipe|perfume|fragrance) ?: *(\S.*)/i;
-const NOTE_PATTERN =
-  /^(?:notes?|comments?|date|author|by|perfumer|source|version|batch(?: size)?|concentration|strength|description|maceration) ?: *\S|^https?:\/\/\S+$/i;
 
 function isMajority<Value>(values: Value[], predicate: (value: Value) => unknown): boolean {
   return values.filter(predicate).length > values.length / 2;
@@ -52,7 +50,7 @@ function classifyText(text: string, style: LineStyle): Content[] {
   if (text.length > MAX_LINE_LENGTH) return [{ kind: 'row', row: { name: '' } }];
   const titleName = TITLE_PATTERN.exec(text)?.[1];
   if (titleName) return [{ kind: 'title', name: titleName }];
-  if (NOTE_PATTERN.test(text)) return [{ kind: 'note' }];
+  if (isNoteLine(text)) return [{ kind: 'note' }];
   if (isSectionLabel(text) || isHeaderLine(text)) return [{ kind: 'heading' }];
 
   const tier = findTier(text) ?? findTier(text.replace(/\([^()]*\)/, ''));
@@ -89,8 +87,10 @@ function flagNumberedNames(entries: Entry[]): Entry[] {
   return entries.map((entry) => {
     if (entry.kind !== 'row' || !hasTwoNumbers(entry)) return entry;
     const { text } = entry.line;
+    const [, lowerBound, upperBound] = /(\d+) [-–—] (\d+)/.exec(text) ?? [];
     const isRange =
-      /\d [-–—] \d/.test(text) && (!isDashStyle || /[-–—:] [\d.,]+ [-–—] /.test(text));
+      Number(lowerBound) <= Number(upperBound) &&
+      (!isDashStyle || /[-–—:] [\d.,]+ [-–—] /.test(text));
     const isSplitNumber = /\p{L}{2} \d \d{3}\b|[-–—:\t] ?\d+\s+\d| \d+[.,]\d+\s+\d/u.test(text);
     if (!isRange && !isSplitNumber && !isTwoColumnStyle) return entry;
     return { ...entry, row: { ...entry.row, fault: 'has two numbers that could be the amount' } };

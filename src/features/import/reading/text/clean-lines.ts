@@ -54,12 +54,16 @@ function removeBareNumbering(lines: Line[]): Line[] {
 export function cleanLines(text: string): Line[] {
   const sourceTexts = text.split('\n').map((sourceText) => sourceText.trim());
   const hasContent = (lineText = ''): boolean => /[\p{L}\d]/u.test(lineText);
-  const lines = sourceTexts.map((sourceText, index) => ({
-    lineNumber: index + 1,
-    sourceText,
-    text: sourceText.length > MAX_LINE_LENGTH ? sourceText : cleanText(sourceText),
-    isMarkdownHeading: /^#+ /.test(sourceText),
-    precedesBlankLine: !hasContent(sourceTexts[index + 1]),
-  }));
+  const lines = sourceTexts.flatMap((sourceText, index) =>
+    !hasContent(sourceText)
+      ? []
+      : {
+          lineNumber: index + 1,
+          sourceText,
+          text: sourceText.length > MAX_LINE_LENGTH ? sourceText : cleanText(sourceText),
+          isMarkdownHeading: /^#+ /.test(sourceText),
+          precedesBlankLine: !hasContent(sourceTexts[index + 1]),
+        },
+  );
   return removeBareNumbering(lines.filter((line) => hasContent(line.text)));
 }

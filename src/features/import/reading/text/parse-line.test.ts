@@ -87,6 +87,7 @@ test.each([
   'Ylang ylang III',
   'Ylang #3',
   'Rose de Mai',
+  'Lavender 40/42',
   'γ-Undecalactone',
   'Sweet orange 5 fold',
 ])('keeps the name %j whole, before or after the amount', (name) => {

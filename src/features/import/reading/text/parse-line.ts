@@ -19,16 +19,16 @@ const TRAILING_PERCENT_PATTERN = new RegExp(
   String.raw`[([]?(?<![\d.,])(${NUMBER_SOURCE}) ?%[)\]]?$`,
 );
 const SENTENCE_PATTERN =
-  /\b(?:it|this|my|was|is|are|you|we|then|hours?|days|weeks?|months?|years?)\b|^(?:add|dilute|mix|use|let|makes?|posted|page)\b|\b(?:to|at|for|of|about|around|than|or|on|by)$/i;
+  /\b(?:it|this|my|thanks|i(?= [a-z])|was|is|are|you|we|then|hours?|days|weeks?|months?|years?)\b|^(?:add|dilute|mix|use|let|makes?|posted|page)\b|\b(?:to|at|for|of|about|around|than|or|on|by)$/i;
 const TIER_SUFFIX_PATTERN = / [([]((?:top|heart|mid|middle|base)(?: note)?)[)\]]/i;
 /** "q.s. 100" is whatever fills the formula up to 100. */
 const NO_AMOUNT_PATTERN = /[-–—:(]? ?\b(?:traces?$|q\.?s\.?p?\b.*)/i;
 
 /** What is left in a name by a ratio, a bound, a kitchen measure or a second row on the line. */
 const UNREAD_NUMBER_PATTERNS = [
-  /\d ?[/:] ?\d|[<>~≈]/,
+  /(?<!\d)\d ?[/:] ?\d|[<>~≈]/,
   /^(?:tsp|tbsp|teaspoons?|tablespoons?|cups?|lbs?|lit(?:re|er)s?)\b/i,
-  /\d ?[-–—,;] \p{L}|\d ?(?:g|mg|ml|drops)\b/iu,
+  /\d ?[-–—,;] \p{L}|\d ?(?:g|mg|ml|drops|pct|percent)\b/iu,
   /\p{L}{4}(?<!trans) \d{1,3}(?:[.,]\d+)? (?!fold)\p{L}{4}/iu,
 ];
 const MAX_NAME_WORD_COUNT = 10;
@@ -110,7 +110,11 @@ function cleanRemark(text: string): string {
 
 function splitAmountLast(token: Token): LineSegments {
   const { percentTexts, remainder } = takeLeadingPercents(getTextAfter(token));
-  return { nameText: token.before, percentTexts, remark: cleanRemark(remainder) };
+  return {
+    nameText: token.before.replace(/ [x×] $/, ''),
+    percentTexts,
+    remark: cleanRemark(remainder),
+  };
 }
 
 function splitAmountFirst(token: Token): LineSegments {

@@ -41,8 +41,8 @@ describe('titles, headings and totals', () => {
     expect(rows).toEqual(['A1 Top', 'B1 Heart', 'C1 Base']);
   });
 
-  test('asks whether a numbered first line is the title', () => {
-    expect(summarizeImport('Santal 33\n\nCalone 40\nIndole 60').problems).toEqual([
+  test.each(['Santal 33\n', 'Cologne (100 g)'])('asks whether %j is the title', (line) => {
+    expect(summarizeImport(`${line}\nCalone 40\nIndole 60`).problems).toEqual([
       'could be the title or a row',
     ]);
   });
@@ -116,6 +116,16 @@ describe('percentages', () => {
   test('are dilutions when they disagree with the amounts', () => {
     const { rows } = summarizeImport('Calone 10 (10%)\nIndole 10 (10%)');
     expect(rows).toEqual(['Calone = 10 @ 10', 'Indole = 10 @ 10']);
+  });
+
+  test('are dilutions when only usual strengths agree', () => {
+    const { rows } = summarizeImport('Calone 10 (10%)\nIndole 10 (10%)\nCitral 80 (50%)');
+    expect(rows).toEqual(['Calone = 10 @ 10', 'Indole = 10 @ 10', 'Citral = 80 @ 50']);
+  });
+
+  test('are shares before the amounts when every row has one and they agree', () => {
+    const { rows } = summarizeImport('Calone 40% 400\nIndole 35% 350\nCitral 25% 250');
+    expect(rows).toEqual(['Calone = 400', 'Indole = 350', 'Citral = 250']);
   });
 
   test('are a dilution, then a share, when a row has two', () => {

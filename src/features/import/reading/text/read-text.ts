@@ -11,6 +11,9 @@ const MISSING_AMOUNT_PATTERN =
 const NUMBERED_TITLE_PATTERN =
   /\b(?:version|ver|v|trial|essai|mod|batch|formula|test|attempt|draft|experiment|take)\.? \d+$|\((?:18|19|20)\d\d\)$/i;
 
+const MIN_SHARE_ROW_COUNT = 3;
+const ENCLOSED_AMOUNT_PATTERN = /^\D+\(\d[^()%]*\)$/;
+
 function hasAmount(entry: Entry | undefined): entry is RowEntry {
   return entry?.kind === 'row' && entry.row.amount !== undefined;
 }
@@ -31,9 +34,16 @@ function isTitle(entry: RowEntry, nextEntry: Entry | undefined): boolean {
   return line.precedesBlankLine && precedesAmountFirstRows && !row.isAmountFirst;
 }
 
-/** A name and a whole number that stand apart from the rows below, as "Santal 33" would. */
+/** A name and a number that stand apart from the rows below, as in "Santal 33" or "Cologne (100 g)". */
 function mayBeTitle({ row, line }: RowEntry, nextEntry: Entry | undefined): boolean {
-  if (nextEntry === undefined || row.amount?.unit !== undefined) return false;
+  if (nextEntry === undefined || !row.amount) return false;
+  if (
+    ENCLOSED_AMOUNT_PATTERN.test(line.text) &&
+    row.dilutionText === undefined &&
+    row.percentText === undefined
+  ) {
+    return !ENCLOSED_AMOUNT_PATTERN.test(nextEntry.line.text);
+  }
   if (!/^\D+ \d+$/.test(line.text)) return false;
   return (
     nextEntry.kind === 'heading' || (line.precedesBlankLine && !nextEntry.line.precedesBlankLine)
@@ -82,5 +92,18 @@ export function readText(text: string): RawFormula[] {
     };
     formula.rows.push(row);
   }
-  return formulas.filter(({ rows }) => rows.length > 0);
+  return formulas.filter(({ rows }) => rows.length > 0).map(reopenLeadingPercents);
+}
+
+/** A percentage before the amount is a dilution, unless every row has one: then they may be shares. */
+function reopenLeadingPercents(formula: RawFormula): RawFormula {
+  const isOpen = ({ dilutionText, diluentText, percentText }: RawRow): boolean =>
+    dilutionText !== undefined && diluentText === undefined && percentText === undefined;
+  if (formula.rows.length < MIN_SHARE_ROW_COUNT || !formula.rows.every(isOpen)) return formula;
+  const rows = formula.rows.map((row) => ({
+    ...row,
+    dilutionText: undefined,
+    percentText: row.dilutionText,
+  }));
+  return { ...formula, rows };
 }
