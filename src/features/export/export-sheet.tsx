@@ -71,14 +71,14 @@ function ExportChoices({
           <ListRow
             icon={Table}
             title="Export CSV"
-            value="For a spreadsheet"
+            subtitle="For a spreadsheet"
             trailing={null}
             onPress={exportCsv}
           />
           <ListRow
             icon={Copy}
             title="Copy as text"
-            value="For a message"
+            subtitle="For a message"
             trailing={null}
             onPress={copyText}
           />
@@ -89,7 +89,7 @@ function ExportChoices({
           <ListRow title="Batch" value={describeBatchSize(formula, format)} />
           <SwitchRow
             title="Safety summary"
-            subtitle="Limits and the draft allergen label"
+            subtitle="Limits and allergen label"
             isOn={includesSafetySummary}
             onChange={setIncludesSafetySummary}
           />
