@@ -1,6 +1,9 @@
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/src/$1',
   '^@(modules|dev|test)/(.*)$': '<rootDir>/$1/$2',
+  // Metro bundles this source, whose gesture callbacks become worklets; the CommonJS build's do not.
+  '^react-native-gesture-handler/ReanimatedSwipeable$':
+    '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
   '^lucide-react-native/icons/(.*)$':
     '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
 };
