@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { reloadPreview } from './support/reload-preview';
 import { test } from './support/test';
 
 test('weighs an accord and a dilution, over-pours, reloads halfway and finishes', async ({
@@ -31,7 +32,7 @@ test('weighs an accord and a dilution, over-pours, reloads halfway and finishes'
   await expect(getText('Base · 50% in DPG')).toBeVisible();
   await acceptStep('Labdanum', '0.300');
 
-  await page.reload();
+  await reloadPreview(page);
   await expect(getText('Scaled up to 25 g (× 1.25)')).toBeVisible();
   await acceptStep('Benzoin', '0.325');
   await acceptStep('Vanillin', '0.175');
