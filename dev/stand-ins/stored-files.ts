@@ -1,4 +1,4 @@
-import { clear, createStore, delMany, entries, setMany } from 'idb-keyval';
+import { clear, createStore, entries, promisifyRequest } from 'idb-keyval';
 import type { DatabaseDriver } from '@/shared/database-driver';
 import { interceptDriver } from './intercept-driver';
 import type { SqlJsDriver } from './sql-js-driver';
@@ -31,18 +31,19 @@ export async function replaceStoredFiles(driver: SqlJsDriver): Promise<void> {
   await saveFiles(driver, driver.listFiles());
 }
 
-function saveFiles(driver: SqlJsDriver, fileNames: string[]): Promise<unknown> {
-  return measureStandIn('copy-to-indexeddb', () => {
-    const existingNames = driver.listFiles();
-    const savedNames = fileNames.filter((name) => existingNames.includes(name));
-    const deletedNames = fileNames.filter((name) => !existingNames.includes(name));
-    return Promise.all([
-      setMany(
-        savedNames.map((name) => [name, driver.readFile(name)]),
-        fileStore,
-      ),
-      delMany(deletedNames, fileStore),
-    ]);
+/** Stores the files that exist and removes the others, in one transaction. */
+function saveFiles(driver: SqlJsDriver, fileNames: string[]): Promise<void> {
+  return fileStore('readwrite', (store) => {
+    measureStandIn('copy-to-indexeddb', () => {
+      for (const fileName of fileNames) {
+        const bytes = driver.readFile(fileName);
+        if (bytes) store.put(bytes, fileName);
+        else store.delete(fileName);
+      }
+    });
+    // Without an explicit commit, a page that is unloading aborts the transaction.
+    store.transaction.commit();
+    return promisifyRequest(store.transaction);
   });
 }
 

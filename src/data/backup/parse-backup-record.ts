@@ -83,7 +83,8 @@ function describeIssue(issue: z.core.$ZodIssue): string {
 }
 
 function describeFault(issue: z.core.$ZodIssue): string {
-  if (issue.input === undefined || issue.input === '') return 'is missing';
+  if ((issue.input ?? '') === '') return 'is missing';
+  if (issue.code === 'invalid_value') return `is not one of ${issue.values.join(', ')}`;
   if (issue.code === 'too_small' && issue.origin === 'number') return `is below ${issue.minimum}`;
   if (issue.code === 'too_big' && issue.origin === 'number') {
     return `is above ${issue.maximum.toLocaleString('en')}`;

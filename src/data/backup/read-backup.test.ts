@@ -149,6 +149,10 @@ test.each([
     { formulas: [replaceSecondRow({ parts: '5' })] },
   ],
   [
+    'Row 2 of “Iris”: the tier is not one of Top, Heart, Base.',
+    { formulas: [replaceSecondRow({ tier: 'heart' })] },
+  ],
+  [
     'Row 2 of “Iris”: it is in the backup twice.',
     { formulas: [replaceSecondRow({ id: 'Iris-0' })] },
   ],
