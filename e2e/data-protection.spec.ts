@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { exportBackup, pickBackup } from './support/backup-files';
+import { reloadPreview } from './support/reload-preview';
 import { test } from './support/test';
 
 test('an imported backup survives a reload, and its restore point undoes it', async ({ page }) => {
@@ -9,7 +10,7 @@ test('an imported backup survives a reload, and its restore point undoes it', as
   await pickBackup(page, Buffer.from(text));
   await page.getByRole('button', { name: 'Replace everything' }).click();
   await expect(page.getByText('Ambre Blanc')).toBeVisible();
-  await page.reload();
+  await reloadPreview(page);
   await expect(page.getByText('Ambre Blanc')).toBeVisible();
 
   await page.getByRole('tab', { name: 'Settings' }).click();
@@ -18,7 +19,7 @@ test('an imported backup survives a reload, and its restore point undoes it', as
   await page.getByRole('button', { name: 'Restore', exact: true }).click();
   await expect(page.getByText('Your work has been restored')).toBeVisible();
   await expect(page.getByText('Ambre Noir')).toBeVisible();
-  await page.reload();
+  await reloadPreview(page);
   await expect(page.getByText('Ambre Noir')).toBeVisible();
 });
 

@@ -3,10 +3,8 @@ import { importBackup } from '@/data/actions/import-backup';
 import { restoreWorkspace } from '@/data/actions/restore-workspace';
 import { updateFormulaFields } from '@/data/actions/update-formula-fields';
 import { MIGRATIONS } from '@/data/database/migrations';
-import { DATABASE_FILE_NAME, readSchemaVersion } from '@/data/database/open-database';
 import { listRestorePoints } from '@/data/restore-points/restore-point';
 import { takeRestorePoint } from '@/data/restore-points/take-restore-point';
-import { closeWorkspace, launchWorkspace } from '@/data/workspace/launch-workspace';
 import { buildBackup } from './backup-builders';
 import { buildEvaluation, buildFormula, buildInventoryEntry, buildMaterial } from './builders';
 import { FAULT_MODES, sweepFaults } from './sweep-faults';
@@ -44,7 +42,7 @@ describe.each(FAULT_MODES)('when any one operation fails $mode', ({ isPersistent
     const operationCount = await sweepFaults(
       {
         records,
-        relaunches: true,
+        relaunchMigrations: MIGRATIONS,
         async prepare(workspace) {
           await takeRestorePoint(workspace.services, 'automatic');
           updateFormulaFields(workspace, 'old-formula', { name: 'Renamed' });
@@ -52,8 +50,6 @@ describe.each(FAULT_MODES)('when any one operation fails $mode', ({ isPersistent
         async write(workspace) {
           const [point] = listRestorePoints(workspace.services.databaseDriver);
           await restoreWorkspace(workspace, point);
-          await closeWorkspace(workspace);
-          return launchWorkspace(workspace.services);
         },
       },
       isPersistent,
@@ -70,13 +66,7 @@ describe.each(FAULT_MODES)('when any one operation fails $mode', ({ isPersistent
     ];
 
     const operationCount = await sweepFaults(
-      {
-        records,
-        relaunches: true,
-        write: ({ services }) => launchWorkspace(services, { migrations }),
-        selectMigrations: ({ services }) =>
-          migrations.slice(0, readSchemaVersion(services.databaseDriver, DATABASE_FILE_NAME)),
-      },
+      { records, relaunchMigrations: migrations },
       isPersistent,
     );
 

@@ -3,6 +3,7 @@
 import { readFileSync, statSync } from 'node:fs';
 import { basename } from 'node:path';
 import { isBackupText } from '@/data/backup/read-backup';
+import { decodeBackupText } from '@/data/backup/read-backup-file';
 import { assertWithinLimit } from '@/data/workspace/assert-within-limit';
 import { decodeText } from '@/shared/format/decode-text';
 import { RefusalError } from '@/shared/refusal-error';
@@ -14,7 +15,9 @@ function inspectFile(path: string): object {
     assertWithinLimit('backupBytes', statSync(path).size);
     const bytes = readFileSync(path);
     const text = decodeText(bytes);
-    return isBackupText(text) ? inspectBackup(text) : inspectImport(bytes, basename(path));
+    return isBackupText(text)
+      ? inspectBackup(decodeBackupText(bytes))
+      : inspectImport(bytes, basename(path));
   } catch (error) {
     if (error instanceof RefusalError) return { isRejected: true, message: error.message };
     throw error;
