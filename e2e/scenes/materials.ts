@@ -13,14 +13,10 @@ const scrollTo = (page: Page, text: string) =>
     .first()
     .evaluate((element) => element.scrollIntoView());
 
-function createPickerScene(
-  name: string,
-  prepare: (page: Page) => Promise<unknown>,
-  formulaId = 'fig-3',
-): Scene {
+function createPickerScene(name: string, prepare: (page: Page) => Promise<unknown>): Scene {
   return {
     name: `materials-picker-${name}`,
-    url: `/formulas/${formulaId}?workspace=sample`,
+    url: '/formulas/fig-3?workspace=sample',
     async prepare(page) {
       await page
         .getByRole('button', { name: /^Add material/ })
@@ -81,6 +77,21 @@ const detailScenes: Scene[] = [
       await pressButton(page, 'Save material');
       await pressButton(page, 'Delete material');
     },
+  },
+  {
+    name: 'materials-detail-delete-undo',
+    url: '/materials',
+    async prepare(page) {
+      await pressButton(page, 'New material');
+      await fillField(page, 'Name', 'Calone');
+      for (const name of ['Save material', 'Delete material', /^Delete$/])
+        await pressButton(page, name);
+    },
+  },
+  { name: 'materials-usage-none', url: '/materials/hedione/formulas' },
+  {
+    name: 'materials-usage-none-estimated',
+    url: '/materials/estimated?formulaId=cologne&workspace=sample',
   },
   { name: 'materials-shelf', url: '/materials/ambroxan/shelf?workspace=sample' },
   {
@@ -143,6 +154,11 @@ const formScenes: Scene[] = [
       await fillField(page, 'Name', 'Calone');
       await pressButton(page, 'Back');
     },
+  },
+  {
+    name: 'materials-form-replace-confirmation',
+    url: '/materials/new?sourceId=lemon',
+    prepare: (page) => pressButton(page, 'Fill from a reference oil'),
   },
   { name: 'materials-form-built-in', url: '/materials/vetiver/edit' },
   {

@@ -1,5 +1,8 @@
 import { buildFormula, buildInventoryEntry, buildMaterial } from '@test/builders';
 import { createTestWorkspace } from '@test/create-test-workspace';
+import { readBackup } from '../backup/read-backup';
+import { writeBackup } from '../backup/write-backup';
+import { selectCustomMaterials } from '../repositories/material-repository';
 import { loadWorkspaceState, type Workspace } from '../workspace/workspace';
 import { deleteMaterial } from './delete-material';
 import { saveMaterial } from './save-material';
@@ -35,6 +38,14 @@ test('leaves no pairing with the deleted material', async () => {
   deleteMaterial(workspace, 'calone');
   const helional = readStoredData(workspace).materialsById.get('helional');
   expect(helional?.pairingIds).toEqual(['hedione', 'linalool']);
+});
+
+test('leaves materials that a backup reads back unchanged', async () => {
+  const workspace = await createTestWorkspace(records);
+  deleteMaterial(workspace, 'calone');
+  const { database } = workspace.store.getState();
+  const backup = readBackup(writeBackup(database, workspace.services.getCurrentTime()));
+  expect(backup.materials).toEqual(selectCustomMaterials(database));
 });
 
 test('refuses a material that a formula uses', async () => {

@@ -46,9 +46,7 @@ export function CatalogRow({
     >
       <IconTile emblem={emblem} />
       <Column isFlexible>
-        <Text variant="bodyMedium" numberOfLines={2}>
-          {title}
-        </Text>
+        <Text variant="bodyMedium">{title}</Text>
         <Text variant="secondary" color="textMuted" numberOfLines={1}>
           {isInFormula && (
             <Text variant="secondaryStrong" color="accent">
