@@ -39,6 +39,8 @@ export interface DraftMaterial {
   key: string;
   sourceText: string;
   name: string;
+  /** Set when the name is a solvent's. Solvents are built in, so it is not added. */
+  solvent?: Solvent;
   /** Only the fields that the list gives. */
   fields: Partial<Material>;
   inventory: Partial<Omit<InventoryEntry, 'materialId' | 'price'>>;

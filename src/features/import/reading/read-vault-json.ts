@@ -53,6 +53,7 @@ export function readVaultJson(text: string): RawImport {
   for (const [index, row] of data.formulas.entries()) {
     const formulaId = row.fid || row.name;
     const formula = formulasById.get(formulaId) ?? { name: row.name, notes: [], rows: [] };
+    formula.name ||= row.name;
     formulasById.set(formulaId, formula);
     const {
       text: name,

@@ -13,6 +13,7 @@ import { parseNumber, parseSmallNumber, type DecimalSeparator } from './parse-nu
 import type { RawMaterial, RawQuantity, TableColumn } from './raw-import';
 import { settleDilution } from './settle-dilution';
 import { convertToGrams, findPricedQuantity, splitPrice } from './settle-price';
+import { findSolvent } from './solvents';
 import { COLUMN_LABELS, type ColumnRole } from './table/column-roles';
 import { isExportedMaterial, readNameCells } from './table/read-table-row';
 import { findUnit, splitQuantity } from './units';
@@ -122,6 +123,7 @@ export function settleMaterial(
     key,
     sourceText,
     name,
+    solvent: isVerbatim ? undefined : findSolvent(name),
     fields,
     inventory,
     price,

@@ -1,5 +1,5 @@
 import type { Draft, DraftMaterial } from '../reading/draft';
-import { findSolvent } from '../reading/solvents';
+
 import { resolveMatch, type ReviewContext } from './resolve-match';
 import type { Problem, Review, ReviewEntry, ReviewMaterial } from './review';
 import { listFormulaProblems, reviewFormula } from './review-formula';
@@ -18,7 +18,7 @@ function reviewMaterials(drafts: DraftMaterial[], context: ReviewContext): Revie
       name,
       match,
       tier: match.material?.defaultTier ?? edit.tier ?? draft.fields.defaultTier ?? 'Heart',
-      solvent: match.material ? undefined : findSolvent(name),
+      solvent: match.material || name !== draft.name ? undefined : draft.solvent,
       fault: edit.isChecked || edit.disposal ? undefined : draft.fault,
       disposal: edit.disposal,
       isRepeated,

@@ -85,16 +85,26 @@ export function EntryDialog({ entry, session, onClose }: EntryDialogProps): Reac
       <Column gap="md">
         <Row isWrapping>
           {row?.mayBeTitle && (
-            <Chip label="Use as the title" onPress={() => applyEdit({ disposal: 'title' })} />
+            <Chip
+              isFlexible
+              label="Use as the title"
+              onPress={() => applyEdit({ disposal: 'title' })}
+            />
           )}
           {row && (
             <Chip
+              isFlexible
               label="Keep as a note"
               icon={NotebookPen}
               onPress={() => applyEdit({ disposal: 'note' })}
             />
           )}
-          <Chip label="Leave out" icon={X} onPress={() => applyEdit({ disposal: 'leftOut' })} />
+          <Chip
+            isFlexible
+            label="Leave out"
+            icon={X}
+            onPress={() => applyEdit({ disposal: 'leftOut' })}
+          />
         </Row>
         <TextField
           label="Name"

@@ -9,7 +9,7 @@ import { describeProblem } from './describe-problem';
 import type { ReviewSession } from './use-review-session';
 
 /** The problems that one choice resolves. */
-export type QuestionProblem = Exclude<Problem, { kind: 'entryFault' | 'inferredColumns' }>;
+type QuestionProblem = Exclude<Problem, { kind: 'entryFault' | 'inferredColumns' }>;
 
 interface Question {
   message: string;

@@ -132,7 +132,7 @@ function ignoreUnusedColumns(columns: Candidate[]): void {
   }
 }
 
-export interface ColumnAssignment {
+interface ColumnAssignment {
   columns: TableColumn[];
   areColumnsInferred: boolean;
 }

@@ -20,7 +20,7 @@ const DELIMITERS = ['\t', ';', ',', '|', SPACES];
 const HEADER_SEARCH_LENGTH = 8000;
 const MAX_NUMBER_CELL_LENGTH = 30;
 const UNIT_CELL_PATTERN = new RegExp(
-  `^[([]?(?:(?:[€$£]|[a-z]{1,3})/)?(?:${UNIT_SOURCE})[)\\]]?$`,
+  `^[([]?(?:(?:[€$£]|[a-z]{1,3})/)?(?:${UNIT_SOURCE}|[€$£])[)\\]]?$`,
   'i',
 );
 
@@ -29,12 +29,17 @@ function cleanCell(cell: string, delimiter: string): string {
   return unescapeCell(text.replace(/\u00a0/g, ' ').trim());
 }
 
+/** Papa Parse takes a cell for quoted only when the quotation mark directly follows the delimiter. */
+function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
+  return text.replace(new RegExp(`(?<=^|${delimiter}) *((?:"[^"]*")+)`, 'gm'), '$1');
+}
+
 function splitRows(text: string, delimiter: string): { rows: string[][]; hasOpenQuote: boolean } {
   // Only spreadsheets quote their cells; in typed text a quotation mark is just a character.
   const isTyped = delimiter === '|' || delimiter === SPACES;
   const { data, errors } = isTyped
     ? { data: splitTypedRows(text, delimiter), errors: [] }
-    : Papa.parse<string[]>(text.replace(new RegExp(`(?<=^|${delimiter}) +"`, 'gm'), '"'), {
+    : Papa.parse<string[]>(removeSpacesBeforeQuotes(text, delimiter), {
         delimiter,
         newline: '\n',
       });
@@ -62,7 +67,7 @@ export function isNumberCell(cell: string): boolean {
 }
 
 /** Returns how many headers are recognized, or 0 when `cells` is not a header row. */
-export function scoreHeaderRow(cells: string[]): number {
+function scoreHeaderRow(cells: string[]): number {
   const roles = cells.map(findColumnRole).filter((role) => role !== 'ignored');
   if (roles.length === 0 || cells.some((cell) => isNumberCell(cell) && !/^\d$/.test(cell)))
     return 0;

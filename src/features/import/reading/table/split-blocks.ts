@@ -11,8 +11,8 @@ const GENERATED_ROW_PATTERN = /^(?:ingredients: \d+|sep=.?)$/i;
 /** The title is the value of a "Formula" or "Name" row, or else the first row that is no note. */
 function readTitle(titleRows: string[][]): Title {
   const rows = titleRows
-    .map((cells) => cells.filter(Boolean))
-    .filter(([firstCell = '']) => !GENERATED_ROW_PATTERN.test(firstCell));
+    .map((cells) => cells.filter(Boolean).map((cell) => cell.replace(/^#+ /, '')))
+    .filter((cells) => !cells.some((cell) => GENERATED_ROW_PATTERN.test(cell)));
   const labelledRow = rows.find(
     ([label = '', value]) => value && ['name', 'formula'].includes(findColumnRole(label)),
   );
@@ -20,7 +20,7 @@ function readTitle(titleRows: string[][]): Title {
   const [name = '', ...otherCells] = titleRow?.slice(labelledRow ? 1 : 0) ?? [];
   const otherRows = [otherCells, ...rows.filter((cells) => cells !== titleRow)];
   return {
-    name: name.replace(/^#+ |^(?:formula|name|title): /i, ''),
+    name: name.replace(/^(?:formula|name|title): /i, ''),
     notes: otherRows.map((cells) => cells.join(' ')),
   };
 }
