@@ -54,6 +54,7 @@ export const scenes: Scene[] = [
   },
   { name: 'compare-long-names', url: getStressUrl('long-30', 'compare') },
   { name: 'compare-one-trial', url: getSampleUrl('cologne', 'compare') },
+  { name: 'compare-not-found', url: getSampleUrl('deleted', 'compare') },
   { name: 'compare-empty-side', url: getStressUrl('empty-first', 'compare') },
 
   { name: 'evaluations-running', url: getSampleUrl('fig-3', 'evaluations') },

@@ -125,6 +125,17 @@ describe('maceration', () => {
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   });
 
+  test('names the start date and the ready date', async () => {
+    const macerations = [{ formulaId: 'fig', startDate: '2027-01-07', targetDays: 21 }];
+    await renderApp(URL, { formulas, macerations });
+    expect(screen.getByText('Started 7 Jan · ready 28 Jan')).toBeOnTheScreen();
+  });
+
+  test('its sheet says so when the formula does not exist', async () => {
+    await renderApp('/sheets/maceration?formulaId=deleted');
+    expect(screen.getByText('Formula not found')).toBeOnTheScreen();
+  });
+
   test('the count is refreshed when the app returns to the foreground', async () => {
     const addEventListener = jest.mocked(AppState.addEventListener).mockClear();
     const { services } = await renderMaceration(0);

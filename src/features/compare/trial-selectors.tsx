@@ -59,10 +59,15 @@ function TrialSelector({
         onPress={() => setIsOpen(true)}
         style={[styles.selector, { backgroundColor: colors.surface, borderColor: colors.border }]}
       >
-        <SeriesSwatch series={SIDE_STYLES[side]} />
-        <Text variant="secondaryMedium" isFlexible>
-          {side} · {label}
-        </Text>
+        <Row isWrapping isFlexible style={styles.label}>
+          <Row>
+            <SeriesSwatch series={SIDE_STYLES[side]} />
+            <Text variant="secondaryStrong" color={SIDE_STYLES[side].color}>
+              {side}
+            </Text>
+          </Row>
+          <Text variant="secondaryMedium">{label}</Text>
+        </Row>
         <Icon icon={ChevronDown} size={14} />
       </Touchable>
       {isOpen && (
@@ -80,6 +85,7 @@ function TrialSelector({
 
 const styles = StyleSheet.create({
   row: { gap: 0, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  label: { rowGap: 1, columnGap: SPACING.sm, paddingVertical: 2 },
   selector: {
     flex: 1,
     minHeight: MIN_TOUCH_SIZE,

@@ -26,17 +26,25 @@ export function describeMaceration(
     case 'scheduled':
       return {
         title: `Starts in ${formatter.formatCount(status.daysUntilStart, 'day')}`,
-        detail: `Starts ${startDay} · ready ${readyDay}`,
+        detail: joinPhrases(`Starts ${startDay}`, `ready ${readyDay}`),
       };
     case 'running':
       return {
         title: `Day ${status.dayNumber} of ${maceration.targetDays}`,
-        detail: `Started ${startDay} · ready ${readyDay}`,
+        detail: joinPhrases(`Started ${startDay}`, `ready ${readyDay}`),
       };
     case 'ready':
       return {
         title: 'Ready',
-        detail: `Since ${readyDay} · after ${formatter.formatCount(maceration.targetDays, 'day')}`,
+        detail: joinPhrases(
+          `Since ${readyDay}`,
+          `after ${formatter.formatCount(maceration.targetDays, 'day')}`,
+        ),
       };
   }
+}
+
+/** Uses no-break spaces inside each phrase, so that a line never wraps within a date. */
+function joinPhrases(...phrases: string[]): string {
+  return phrases.map((phrase) => phrase.replaceAll(' ', '\u00A0')).join(' · ');
 }

@@ -24,6 +24,7 @@ import { useTrialRecords } from './use-trial-records';
 
 const DEFAULT_TARGET_DAYS = 21;
 const PRESET_TARGET_DAYS = [14, 21, 28, 42];
+const LENGTH_FIELD_WIDTH = 92;
 
 export function MacerationSheet({ formulaId }: { formulaId: string }): ReactElement {
   const records = useTrialRecords(formulaId);
@@ -89,6 +90,7 @@ function MacerationForm({ formula, maceration }: MacerationFormProps): ReactElem
             target.isValid ? `Ready on ${formatDate(addDays(startDate, target.value))}` : undefined
           }
           unit={target.isValid && target.value === 1 ? 'day' : 'days'}
+          width={LENGTH_FIELD_WIDTH}
           keyboardType="number-pad"
           value={targetText}
           error={target.isValid ? undefined : target.message}

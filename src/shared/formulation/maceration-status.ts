@@ -10,7 +10,7 @@ interface MacerationDates {
   daysLeft: number;
 }
 
-export type MacerationStatus = MacerationDates &
+type MacerationStatus = MacerationDates &
   (
     | { phase: 'scheduled'; daysUntilStart: number }
     | { phase: 'running'; dayNumber: number }

@@ -3,7 +3,7 @@ import { calculateTermIntensity, type DecayTerm, type EvaporationModel } from '.
 import type { Material } from './records/material';
 import type { Tier } from './vocabulary';
 
-export interface MaterialStrength {
+interface MaterialStrength {
   material: Material;
   /** For a material in several tiers, the one that holds most of it. */
   tier: Tier;

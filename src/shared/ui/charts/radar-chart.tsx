@@ -17,7 +17,7 @@ const LABEL_GAP = SPACING.sm;
 /** Room around the outer ring for a vertex's dot. */
 const STROKE_MARGIN = 4;
 
-export interface RadarSeries extends Omit<Series, 'values'> {
+interface RadarSeries extends Omit<Series, 'values'> {
   radar: Radar;
 }
 

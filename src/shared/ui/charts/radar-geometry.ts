@@ -24,3 +24,9 @@ export function createPolygonPath(points: Point[]): string {
   'worklet';
   return `M${points.map((point) => formatPoint(point)).join('L')}Z`;
 }
+
+/** Each vertex is a very short segment, which round caps turn into a dot. */
+export function createVertexPath(points: Point[]): string {
+  'worklet';
+  return points.map((point) => `M${formatPoint(point)}h0.01`).join('');
+}

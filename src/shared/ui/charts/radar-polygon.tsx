@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useAnimatedProps, useDerivedValue } from 'react-native-reanimated';
 import { useColors } from '../../theme/use-colors';
 import { AnimatedPath } from './animated-path';
-import { calculateRadarPoints, createPolygonPath, formatPoint } from './radar-geometry';
+import { calculateRadarPoints, createPolygonPath, createVertexPath } from './radar-geometry';
 import { getStrokeProps, type Series } from './series';
 import { useEasedValues } from './use-eased-values';
 
@@ -13,13 +13,7 @@ export function RadarPolygon({ series, radius }: { series: Series; radius: numbe
   const ratings = useEasedValues(series.values);
   const points = useDerivedValue(() => calculateRadarPoints(ratings.get(), radius));
   const outlineProps = useAnimatedProps(() => ({ d: createPolygonPath(points.get()) }));
-  // Each vertex is a very short segment, which its round caps turn into a dot.
-  const vertexProps = useAnimatedProps(() => ({
-    d: points
-      .get()
-      .map((point) => `M${formatPoint(point)}h0.01`)
-      .join(''),
-  }));
+  const vertexProps = useAnimatedProps(() => ({ d: createVertexPath(points.get()) }));
   return (
     <>
       <AnimatedPath
