@@ -3,15 +3,12 @@ import { buildBatchRecord } from '@dev/workspaces/build-batch-record';
 import type { WorkspaceRecords } from '@dev/workspaces/workspace-records';
 import { cloneTrial } from '@/data/actions/clone-trial';
 import { deleteFormula } from '@/data/actions/delete-formula';
-import { createBackupFile } from '@/data/actions/export-backup';
-import { importBackup } from '@/data/actions/import-backup';
 import { updateSettings } from '@/data/actions/update-settings';
-import { readBackupFile } from '@/data/backup/read-backup-file';
 import type { Workspace } from '@/data/workspace/workspace';
 import { CARRIERS, FAMILIES, GRADES, SOLVENTS, TIERS } from '@/shared/formulation/vocabulary';
+import { expectBackupRoundTrip } from './backup-transfer';
 import { buildEvaluation, buildFormula, buildInventoryEntry, buildMaterial } from './builders';
 import { createTestWorkspace } from './create-test-workspace';
-import { readWorkspaceContent } from './read-workspace-content';
 
 const RUN_OPTIONS = { seed: 11, numRuns: 25 };
 const MATERIAL_IDS = ['orris', '__proto__', `it's "ω"`];
@@ -103,18 +100,7 @@ const generateRecords = fc
 async function expectRoundTrip(records: WorkspaceRecords, change: (source: Workspace) => void) {
   const source = await createTestWorkspace(records);
   change(source);
-  const target = await createTestWorkspace({
-    materials: [buildMaterial('replaced')],
-    formulas: [buildFormula('replaced', [{ materialId: 'replaced' }])],
-  });
-
-  const bytes = (await createBackupFile(source)).content as Uint8Array;
-  const file = { name: 'backup.json', byteCount: bytes.length, readBytes: async () => bytes };
-  await importBackup(target, await readBackupFile(file));
-
-  expect(readWorkspaceContent(target.store.getState().database)).toEqual(
-    readWorkspaceContent(source.store.getState().database),
-  );
+  await expectBackupRoundTrip(source);
 }
 
 test('export then import gives an identical workspace', async () => {

@@ -19,6 +19,10 @@ export interface FakeDatabaseDriver extends SqlJsDriver {
   injectFault(fault: Fault): void;
   /** Returns whether the fault had failed an operation. */
   clearFault(): boolean;
+  /** Discards every uncommitted write, as the end of the app's process does. */
+  simulateProcessExit(): void;
+  /** Frees the WebAssembly memory of a test that opens hundreds of databases. */
+  deleteAllFiles(): void;
 }
 
 /** Real SQLite in memory, which can be told to fail. */
@@ -37,8 +41,6 @@ export async function createFakeDatabaseDriver(): Promise<FakeDatabaseDriver> {
     const { operationIndex = 0, isPersistent, message = 'disk I/O error' } = fault;
     const index = matchCount++;
     if (index < operationIndex || (index > operationIndex && !isPersistent)) return proceed();
-    // SQLite ends the transaction even when ROLLBACK reports an I/O error.
-    if (operation.sql === 'ROLLBACK') proceed();
     throw new Error(message);
   }
 
@@ -51,6 +53,13 @@ export async function createFakeDatabaseDriver(): Promise<FakeDatabaseDriver> {
       const hasFailed = matchCount > (fault?.operationIndex ?? 0);
       injectFault(undefined);
       return hasFailed;
+    },
+    deleteAllFiles: () => driver.listFiles().forEach(driver.deleteFile),
+    simulateProcessExit() {
+      for (const fileName of driver.listFiles()) {
+        // SAVEPOINT opens a transaction if none is open, so that ROLLBACK always has one to end.
+        driver.open(fileName).execute('SAVEPOINT exit; ROLLBACK');
+      }
     },
   };
 }

@@ -1,3 +1,4 @@
+import { loadWorkspaceState, type Workspace } from '@/data/workspace/workspace';
 import type { Database } from '@/shared/database-driver';
 
 const INSTALLATION_TABLES = ['preferences', 'backup_status'];
@@ -24,4 +25,12 @@ function parseJsonColumns(row: object) {
       JSON_COLUMNS.includes(column) ? JSON.parse(value) : value,
     ]),
   );
+}
+
+export function expectStoreToMatchDatabase({ services, store }: Workspace) {
+  const state = store.getState();
+  const storedState = loadWorkspaceState(services, state.database);
+  expect(state.materialsById).toEqual(storedState.materialsById);
+  expect(state.inventoryByMaterialId).toEqual(storedState.inventoryByMaterialId);
+  expect(state.settings).toEqual(storedState.settings);
 }

@@ -1,20 +1,21 @@
 import type { WorkspaceRecords } from '@dev/workspaces/workspace-records';
+import { updateSettings } from '@/data/actions/update-settings';
 import { assertIntegrity } from '@/data/database/database-files';
 import { MIGRATIONS } from '@/data/database/migrations';
 import { DATABASE_FILE_NAME, readSchemaVersion } from '@/data/database/open-database';
 import { closeWorkspace, launchWorkspace } from '@/data/workspace/launch-workspace';
-import { loadWorkspaceState, type Workspace } from '@/data/workspace/workspace';
+import type { Workspace } from '@/data/workspace/workspace';
 import { createTestWorkspace } from './create-test-workspace';
-import { readWorkspaceContent } from './read-workspace-content';
+import { expectStoreToMatchDatabase, readWorkspaceContent } from './read-workspace-content';
 
 type TestWorkspace = Awaited<ReturnType<typeof createTestWorkspace>>;
 
 interface FaultSweep {
   records: WorkspaceRecords;
-  /** Runs before the fault is injected. */
+  /** Runs before the fault is injected. `write` receives its result. */
   prepare?(workspace: TestWorkspace): unknown;
   /** The write under test. It reports a failure by throwing. */
-  write?(workspace: TestWorkspace): unknown;
+  write?(workspace: TestWorkspace, prepared: unknown): unknown;
   /** When set, the app then launches again with these migrations, still under the fault. */
   relaunchMigrations?: readonly string[];
 }
@@ -53,13 +54,16 @@ async function runTrial(sweep: FaultSweep, operationIndex: number, isPersistent:
   const workspace = await createTestWorkspace(sweep.records);
   const { services } = workspace;
   const driver = services.databaseDriver;
-  await sweep.prepare?.(workspace);
-  const oldContent = readWorkspaceContent(workspace.store.getState().database);
+  const prepared = await sweep.prepare?.(workspace);
+  const oldState = workspace.store.getState();
+  const oldContent = readWorkspaceContent(oldState.database);
 
   driver.injectFault({ operationIndex, isPersistent });
-  const { outcome, openWorkspace } = await attemptWrite(sweep, workspace);
+  const { outcome, openWorkspace } = await attemptWrite(sweep, workspace, prepared);
   const hasFaultFired = driver.clearFault();
-  if (openWorkspace) expectStoreToMatchDatabase(openWorkspace);
+  if (outcome === 'writeFailed') expect(workspace.store.getState() === oldState).toBe(true);
+  const shownContent = openWorkspace && inspectOpenWorkspace(openWorkspace);
+  driver.simulateProcessExit();
 
   // The restart keeps the schema version that it finds, so it cannot finish a failed migration.
   const version = readSchemaVersion(driver, DATABASE_FILE_NAME) || MIGRATIONS.length;
@@ -67,13 +71,18 @@ async function runTrial(sweep: FaultSweep, operationIndex: number, isPersistent:
   const { database } = (await launchWorkspace(services, { migrations })).store.getState();
   await assertIntegrity(database);
   const content = readWorkspaceContent(database);
-  driver.listFiles().forEach(driver.deleteFile);
+  if (shownContent) expect(shownContent).toEqual(content);
+  driver.deleteAllFiles();
   return { oldContent, content, outcome, hasFaultFired };
 }
 
-async function attemptWrite({ write, relaunchMigrations }: FaultSweep, workspace: TestWorkspace) {
+async function attemptWrite(
+  { write, relaunchMigrations }: FaultSweep,
+  workspace: TestWorkspace,
+  prepared: unknown,
+) {
   try {
-    await write?.(workspace);
+    await write?.(workspace, prepared);
   } catch {
     return { outcome: 'writeFailed', openWorkspace: workspace } as const;
   }
@@ -90,11 +99,10 @@ async function attemptWrite({ write, relaunchMigrations }: FaultSweep, workspace
   }
 }
 
-function expectStoreToMatchDatabase({ services, store }: Workspace) {
-  const { database, materialsById, inventoryByMaterialId, settings } = store.getState();
-  expect(loadWorkspaceState(services, database)).toMatchObject({
-    materialsById,
-    inventoryByMaterialId,
-    settings,
-  });
+/** Checks that the store agrees with the database and that a write works. Returns what screens read. */
+function inspectOpenWorkspace(workspace: Workspace) {
+  const shownContent = readWorkspaceContent(workspace.store.getState().database);
+  expectStoreToMatchDatabase(workspace);
+  updateSettings(workspace, {});
+  return shownContent;
 }

@@ -1,5 +1,6 @@
 import type { Database, DatabaseDriver } from '@/shared/database-driver';
 import { MIGRATIONS } from './migrations';
+import { withRollbackRetry } from './retry-rollback';
 import { NewerDatabaseError } from './storage-errors';
 import { runTransaction } from './transaction';
 
@@ -11,7 +12,7 @@ export function openDatabase(
   fileName = DATABASE_FILE_NAME,
   migrations = MIGRATIONS,
 ): Database {
-  const database = driver.open(fileName);
+  const database = withRollbackRetry(driver.open(fileName));
   try {
     prepareDatabase(database, migrations);
     return database;

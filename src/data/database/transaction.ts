@@ -33,6 +33,6 @@ function rollBackTransaction(database: Database): void {
   try {
     database.execute('ROLLBACK');
   } catch {
-    // SQLite has already rolled back after a full disk or an I/O error; the first error is the cause.
+    // The first error is the cause. `withRollbackRetry` repeats the ROLLBACK before the next statement.
   }
 }
