@@ -85,7 +85,7 @@ function TrialSelector({
 
 const styles = StyleSheet.create({
   row: { gap: 0, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-  label: { rowGap: 1, columnGap: SPACING.sm, paddingVertical: 2 },
+  label: { gap: 0, columnGap: SPACING.sm, paddingVertical: SPACING.xs },
   selector: {
     flex: 1,
     minHeight: MIN_TOUCH_SIZE,

@@ -82,7 +82,7 @@ export function RatingSlider({ label, rating, onChange }: RatingSliderProps): Re
 }
 
 const styles = StyleSheet.create({
-  row: { rowGap: 0, columnGap: SPACING.sm },
+  row: { gap: 0, columnGap: SPACING.sm },
   sliderAndValue: { flexGrow: 1, flexBasis: MIN_SLIDER_WIDTH + VALUE_WIDTH },
   fill: { flex: 1 },
   slider: { height: MIN_TOUCH_SIZE },
