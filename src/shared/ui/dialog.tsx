@@ -1,10 +1,13 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { useColors } from '../theme/use-colors';
 import { Button, type ButtonVariant } from './button';
 import { Column } from './layout';
+import { Overlay } from './overlay';
 import { Text } from './text';
 
 interface DialogProps {
@@ -17,7 +20,7 @@ interface DialogProps {
   children?: ReactNode;
 }
 
-/** Open while it is rendered. */
+/** Open while it is rendered and its route is focused. */
 export function Dialog({
   title,
   message,
@@ -25,24 +28,25 @@ export function Dialog({
   closeLabel = 'Cancel',
   onClose,
   children,
-}: DialogProps): ReactElement {
+}: DialogProps): ReactElement | null {
   const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  if (!isFocused) return null;
+
+  const panelStyle = {
+    backgroundColor: colors.background,
+    borderColor: colors.border,
+    marginTop: insets.top + SPACING.lg,
+    marginBottom: insets.bottom + SPACING.lg,
+  };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={() => onClose?.()}
-    >
+    <Overlay label={title} onRequestClose={() => onClose?.()}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
       >
-        <View
-          style={[styles.panel, { backgroundColor: colors.background, borderColor: colors.border }]}
-        >
+        <View style={[styles.panel, panelStyle]}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Column gap="sm">
               <Text role="heading" variant="cardTitle">
@@ -62,7 +66,7 @@ export function Dialog({
           )}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 
@@ -73,7 +77,7 @@ const styles = StyleSheet.create({
   panel: {
     width: '88%',
     maxWidth: 380,
-    maxHeight: '85%',
+    flexShrink: 1,
     borderWidth: 1,
     borderRadius: RADIUS.sheet,
   },
