@@ -2,7 +2,7 @@ import type { Database } from '@/shared/database-driver';
 import { foldText } from '@/shared/format/fold-text';
 import type { Formula, FormulaHeader } from '@/shared/formulation/records/formula';
 import type { FormulaItem } from '@/shared/formulation/records/formula-item';
-import { deleteOutdatedUsages, insertUsages } from './usage-repository';
+import { replaceUsages } from './usage-repository';
 
 /** Enough of a formula to name it in a list. */
 export type FormulaSummary = Pick<Formula, 'id' | 'name' | 'trialNumber'>;
@@ -54,13 +54,19 @@ export function selectFormulaCounts(database: Database): FormulaCounts {
 
 /** Writes a formula that is already validated. */
 export function upsertFormula(database: Database, formula: Formula): void {
-  deleteOutdatedUsages(database, formula);
-  storeFormula(database, formula);
+  upsertFormulaHeader(database, formula);
+  replaceUsages(database, formula);
+  upsertFormulaItems(database, formula);
 }
 
-/** `upsertFormula` for a bulk load into empty tables, where no usage can be outdated. */
-export function storeFormula(database: Database, formula: Formula): void {
-  // An upsert, because REPLACE would cascade.
+/** For a bulk load, which ends with `insertAllUsages`. */
+export function insertFormulaWithoutUsages(database: Database, formula: Formula): void {
+  upsertFormulaHeader(database, formula);
+  upsertFormulaItems(database, formula);
+}
+
+/** An upsert, because REPLACE would cascade. */
+function upsertFormulaHeader(database: Database, formula: Formula): void {
   database.run(
     `INSERT INTO formulas (id, created_at, name, search_name, root_id, parent_id, trial_number,
        carrier, bottle_ml, grade, parts_basis, target_total, batch_mode, batch_grams,
@@ -92,7 +98,9 @@ export function storeFormula(database: Database, formula: Formula): void {
       formula.updatedAt,
     ],
   );
-  insertUsages(database, formula);
+}
+
+function upsertFormulaItems(database: Database, formula: Formula): void {
   database.run('REPLACE INTO formula_items VALUES (?, ?)', [
     formula.id,
     JSON.stringify(formula.items),

@@ -1,6 +1,7 @@
 import type { Database } from '@/shared/database-driver';
 import type { Formula } from '@/shared/formulation/records/formula';
 import { SIZE_LIMITS } from '@/shared/formulation/size-limits';
+import type { Steps } from '../workspace/steps';
 
 export type FormulaUsage = Pick<Formula, 'id' | 'name' | 'trialNumber'>;
 
@@ -39,35 +40,55 @@ export function selectUsageDepth(database: Database, accordId: string): number {
   return row?.depth ?? 0;
 }
 
-/** Finds the material entries through the stored rows, so it runs before those are replaced. */
-export function deleteOutdatedUsages(database: Database, formula: Formula): void {
+/**
+ * Brings the reverse indexes in line with `formula.items`. It finds the outdated material entries
+ * through the stored rows, so it runs before those are replaced.
+ */
+export function replaceUsages(database: Database, formula: Formula): void {
+  const parameters = [formula.id, JSON.stringify(listMaterialIds(formula))];
   database.run(
     `DELETE FROM material_usages WHERE formula_id = ?1 AND material_id IN (
        SELECT value ->> 'materialId' FROM formula_items, json_each(items) WHERE formula_id = ?1
      ) AND material_id NOT IN (SELECT value FROM json_each(?2))`,
-    [formula.id, serializeMaterialIds(formula)],
+    parameters,
+  );
+  database.run(
+    'INSERT OR IGNORE INTO material_usages SELECT value, ? FROM json_each(?)',
+    parameters,
   );
   database.run('DELETE FROM accord_usages WHERE formula_id = ?', [formula.id]);
+  insertAccordUsages(database, formula);
 }
 
-/** Adds the entries of `formula.items` that the reverse indexes lack. */
-export function insertUsages(database: Database, formula: Formula): void {
-  database.run('INSERT OR IGNORE INTO material_usages SELECT value, ? FROM json_each(?)', [
-    formula.id,
-    serializeMaterialIds(formula),
-  ]);
-  for (const { accordFormulaId } of formula.items.filter((item) => 'accordFormulaId' in item)) {
-    database.run('INSERT OR IGNORE INTO accord_usages VALUES (?, ?)', [
-      formula.id,
-      accordFormulaId,
+/** Fills the empty reverse indexes. Writing by material keeps a bulk load from touching pages at random. */
+export function* insertAllUsages(database: Database, formulas: Formula[]): Steps<void> {
+  const formulaIdsByMaterialId = new Map<string, string[]>();
+  for (const formula of formulas) {
+    insertAccordUsages(database, formula);
+    for (const materialId of listMaterialIds(formula)) {
+      const formulaIds = formulaIdsByMaterialId.get(materialId);
+      if (formulaIds) formulaIds.push(formula.id);
+      else formulaIdsByMaterialId.set(materialId, [formula.id]);
+    }
+    yield 0;
+  }
+  for (const [index, materialId] of [...formulaIdsByMaterialId.keys()].sort().entries()) {
+    database.run('INSERT OR IGNORE INTO material_usages SELECT ?, value FROM json_each(?)', [
+      materialId,
+      JSON.stringify(formulaIdsByMaterialId.get(materialId)),
     ]);
+    yield index / formulaIdsByMaterialId.size;
   }
 }
 
-function serializeMaterialIds({ items }: Formula): string {
-  return JSON.stringify(
-    items.filter((item) => 'materialId' in item).map((item) => item.materialId),
-  );
+function insertAccordUsages(database: Database, { id, items }: Formula): void {
+  for (const { accordFormulaId } of items.filter((item) => 'accordFormulaId' in item)) {
+    database.run('INSERT OR IGNORE INTO accord_usages VALUES (?, ?)', [id, accordFormulaId]);
+  }
+}
+
+function listMaterialIds({ items }: Formula): string[] {
+  return items.filter((item) => 'materialId' in item).map((item) => item.materialId);
 }
 
 export function selectMaterialUsageCount(database: Database, materialId: string): number {
