@@ -11,7 +11,7 @@ import {
 import type { Solvent } from '@/shared/formulation/vocabulary';
 import { createOptionalNumberTextSchema } from '../fields/number-text-schema';
 
-export interface ShelfFormValues {
+interface ShelfFormValues {
   stockGrams: string;
   priceAmount: string;
   priceGrams: string;
