@@ -41,7 +41,7 @@ export function DeltaRow({ delta, maxPoints }: DeltaRowProps): ReactElement {
         </Text>
       </Row>
       <Row>
-        <Row isWrapping isFlexible style={styles.details}>
+        <Row isWrapping isFlexible>
           <Text variant="secondary" color="textMuted" isTabular>
             {shares}
           </Text>
@@ -100,7 +100,6 @@ function DeltaBar({ delta: { a, b, points }, maxPoints }: DeltaRowProps): ReactE
 
 const styles = StyleSheet.create({
   row: { gap: 2, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  details: { gap: 0, columnGap: SPACING.sm },
   track: { width: 2 * MAX_BAR_WIDTH, alignItems: 'center', justifyContent: 'center' },
   baseline: { position: 'absolute', width: '100%', height: 8, borderRadius: 3 },
   axis: { width: 1, height: 16 },

@@ -60,7 +60,7 @@ function TrialSelector({
         style={[styles.selector, { backgroundColor: colors.surface, borderColor: colors.border }]}
       >
         <Row isWrapping isFlexible style={styles.label}>
-          <Row>
+          <Row style={styles.side}>
             <SeriesSwatch series={SIDE_STYLES[side]} />
             <Text variant="secondaryStrong" color={SIDE_STYLES[side].color}>
               {side}
@@ -85,7 +85,8 @@ function TrialSelector({
 
 const styles = StyleSheet.create({
   row: { gap: 0, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-  label: { gap: 0, columnGap: SPACING.sm, paddingVertical: SPACING.xs },
+  label: { gap: 0, paddingVertical: SPACING.xs },
+  side: { marginRight: SPACING.sm },
   selector: {
     flex: 1,
     minHeight: MIN_TOUCH_SIZE,

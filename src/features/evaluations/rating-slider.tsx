@@ -2,7 +2,7 @@ import Slider from '@react-native-community/slider';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MAX_RATING } from '@/shared/formulation/records/evaluation';
-import { MIN_TOUCH_SIZE, SPACING } from '@/shared/theme/tokens';
+import { MIN_TOUCH_SIZE } from '@/shared/theme/tokens';
 import { useColors } from '@/shared/theme/use-colors';
 import { Adjustable } from '@/shared/ui/adjustable';
 import { Row } from '@/shared/ui/layout';
@@ -45,7 +45,7 @@ export function RatingSlider({ label, rating, onChange }: RatingSliderProps): Re
       valueText={isRated ? `${rating} of ${MAX_RATING}` : 'Not rated'}
       onAdjust={handleChange}
     >
-      <Row aria-hidden isWrapping style={styles.row}>
+      <Row aria-hidden isWrapping>
         <Text variant="secondaryMedium" style={{ minWidth: LABEL_WIDTH * fontScale }}>
           {label}
         </Text>
@@ -82,7 +82,6 @@ export function RatingSlider({ label, rating, onChange }: RatingSliderProps): Re
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 0, columnGap: SPACING.sm },
   sliderAndValue: { flexGrow: 1, flexBasis: MIN_SLIDER_WIDTH + VALUE_WIDTH },
   fill: { flex: 1 },
   slider: { height: MIN_TOUCH_SIZE },
