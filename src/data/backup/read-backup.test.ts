@@ -1,24 +1,18 @@
 import { buildBatchRecord } from '@dev/workspaces/build-batch-record';
 import { buildBackup, buildBackupText } from '@test/backup-builders';
-import { buildEvaluation, buildFormula, buildInventoryEntry, buildMaterial } from '@test/builders';
+import {
+  buildAccordChain,
+  buildEvaluation,
+  buildFormula,
+  buildInventoryEntry,
+  buildMaterial,
+} from '@test/builders';
 import { isBackupText, readBackup } from './read-backup';
 
 const iris = buildFormula('Iris', [{ materialId: 'hedione' }, { materialId: 'hedione' }]);
 
 function replaceSecondRow(fields: object) {
   return { ...iris, items: [iris.items[0], { ...iris.items[1], ...fields }] };
-}
-
-/** `level-0` uses `level-1`, and so on, `rowCount` times each. */
-function buildAccordChain(depth: number, rowCount = 1) {
-  return Array.from({ length: depth + 1 }, (_, level) =>
-    buildFormula(
-      `level-${level}`,
-      Array(rowCount).fill(
-        level < depth ? { accordFormulaId: `level-${level + 1}` } : { materialId: 'hedione' },
-      ),
-    ),
-  );
 }
 
 test('fills in the defaults of omitted fields and sections', () => {
