@@ -1,11 +1,13 @@
 import { expect } from '@playwright/test';
 import { reloadPreview } from './support/reload-preview';
+import { SLOW_CLICK } from './support/slow-click';
 import { test } from './support/test';
 
 test('weighs an accord and a dilution, over-pours, reloads halfway and finishes', async ({
   page,
 }) => {
-  const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
+  const pressButton = (name: string) =>
+    page.getByRole('button', { name, exact: true }).click(SLOW_CLICK);
   const getText = (text: string) => page.getByText(text, { exact: true }).filter({ visible: true });
 
   async function acceptStep(name: string, figure: string, buttonName = 'Next material') {

@@ -23,9 +23,23 @@ export async function renderApp(url: string, records?: WorkspaceRecords) {
   return { services, database, readFormula: (id: string) => selectFormula(database, id) };
 }
 
+const PRESS_INTERVAL_MS = 1000;
+const DOUBLE_TAP_INTERVAL_MS = 150;
+let lastPressTime = 0;
+
+async function sendPress(control: Parameters<typeof fireEvent.press>[0], intervalMs: number) {
+  lastPressTime += intervalMs;
+  await act(async () => fireEvent.press(control, { timeStamp: lastPressTime }));
+}
+
 export async function pressControl(name: string | RegExp, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  await sendPress(await screen.findByRole(role, { name }), PRESS_INTERVAL_MS);
+}
+
+export async function doubleTapButton(name: string | RegExp) {
+  const button = await screen.findByRole('button', { name });
+  await sendPress(button, PRESS_INTERVAL_MS);
+  await sendPress(button, DOUBLE_TAP_INTERVAL_MS);
 }
 
 /** Focuses the field, replaces its text and leaves it. */

@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
 import type { Scene } from '../support/scene';
+import { SLOW_CLICK } from '../support/slow-click';
 
 const IN_PROGRESS_URL = '/formulas/iris/weighing?workspace=sample';
 const RECORD_URL = '/batches/fig-3-batch?workspace=sample';
 
 const pressButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
+  page.getByRole('button', { name, exact: true }).click(SLOW_CLICK);
 
 async function confirmAmount(page: Page, text: string) {
   await page.getByLabel('Poured', { exact: true }).fill(text);

@@ -45,6 +45,7 @@ test('clearFiles does not throw when a directory cannot be deleted', async () =>
 });
 
 test('the share sheet receives the MIME type, which Android needs', async () => {
+  jest.mocked(shareAsync).mockResolvedValue();
   await shareSheet.shareFile('file:///a.csv', 'text/csv');
   expect(shareAsync).toHaveBeenCalledWith('file:///a.csv', { mimeType: 'text/csv' });
 });
@@ -60,6 +61,16 @@ test('a picked file has its size and content when the provider omits the size', 
 test('a cancelled picker gives null', async () => {
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
   expect(await pickFile()).toBeNull();
+});
+
+test('a second pick while the picker is open gives null', async () => {
+  jest.mocked(getDocumentAsync).mockRejectedValue({ code: 'ERR_PICKING_IN_PROGRESS' });
+  expect(await pickFile()).toBeNull();
+});
+
+test('any other failure of the picker rejects', async () => {
+  jest.mocked(getDocumentAsync).mockRejectedValue(new Error('No activity found'));
+  await expect(pickFile()).rejects.toThrow('No activity found');
 });
 
 test('HTML is printed on A4 and read back as bytes', async () => {

@@ -29,15 +29,23 @@ function deleteCacheDirectory(name: string): void {
   }
 }
 
+/** The second call of a double tap is rejected, while the first one's system dialog stays open. */
+function ignoreRepeatedCall(error: { code?: string }): undefined {
+  if (error.code !== 'ERR_SHARING_IN_PROGRESS' && error.code !== 'ERR_PICKING_IN_PROGRESS')
+    throw error;
+}
+
 export const shareSheet: Services['shareSheet'] = {
   isAvailable: isAvailableAsync,
-  shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
+  shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }).catch(ignoreRepeatedCall),
 };
 
 /** Offers every file, because Android reports JSON and CSV under varying types. */
 export async function pickFile(): Promise<PickedFile | null> {
-  const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
-  const asset = assets?.[0];
+  const result = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true }).catch(
+    ignoreRepeatedCall,
+  );
+  const asset = result?.assets?.[0];
   if (!asset) return null;
   // Some Android providers omit `asset.size`, so the size is read from the copy.
   const file = new File(asset.uri);

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { Dialog } from '@/shared/ui/dialog';
 import { ProgressBar } from '@/shared/ui/progress-bar';
 import { useShowToast } from '@/shared/ui/toast-context';
@@ -7,7 +7,7 @@ import { yieldToEventLoop, type ReportProgress } from './steps';
 import type { ActionResult } from './use-run-action';
 
 interface TaskRunner {
-  /** Never rejects: a failure is shown as a toast. */
+  /** Never rejects: a failure is shown as a toast. A call made while a task runs is ignored. */
   runTask<Value>(
     title: string,
     task: (reportProgress: ReportProgress) => Promise<Value>,
@@ -20,8 +20,12 @@ interface TaskRunner {
 export function useRunTask(): TaskRunner {
   const showToast = useShowToast();
   const [progress, setProgress] = useState<{ title: string; fraction: number } | null>(null);
+  // The dialog blocks touches only once it is on screen, which can be after a double tap.
+  const isRunningRef = useRef(false);
 
   const runTask: TaskRunner['runTask'] = (title, task) => {
+    if (isRunningRef.current) return Promise.resolve({ isSaved: false });
+    isRunningRef.current = true;
     setProgress({ title, fraction: 0 });
     return yieldToEventLoop()
       .then(() => task((fraction) => setProgress({ title, fraction })))
@@ -32,7 +36,10 @@ export function useRunTask(): TaskRunner {
           return { isSaved: false as const };
         },
       )
-      .finally(() => setProgress(null));
+      .finally(() => {
+        isRunningRef.current = false;
+        setProgress(null);
+      });
   };
 
   const progressDialog = progress && (

@@ -42,6 +42,7 @@ export function WeighingFooter({ weighing }: { weighing: Weighing }): ReactEleme
         isFlexible
         label={weighing.draft.text === '' ? acceptLabel : 'Confirm amount'}
         icon={Check}
+        ignoresDoubleTap
         onPress={weighing.confirmPour}
       />
     </Row>

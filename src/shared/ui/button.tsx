@@ -27,6 +27,12 @@ interface ButtonProps {
   onPress(): void;
 }
 
+interface FilledButtonProps extends ButtonProps {
+  variant?: ButtonVariant;
+  isFlexible?: boolean;
+  ignoresDoubleTap?: boolean;
+}
+
 export function Button({
   label,
   accessibilityLabel,
@@ -34,14 +40,16 @@ export function Button({
   variant = 'primary',
   isDisabled,
   isFlexible,
+  ignoresDoubleTap,
   onPress,
-}: ButtonProps & { variant?: ButtonVariant; isFlexible?: boolean }): ReactElement {
+}: FilledButtonProps): ReactElement {
   const colors = useColors();
   const { text, surface } = VARIANT_COLOR_NAMES[variant];
   return (
     <Touchable
       aria-label={accessibilityLabel}
       disabled={isDisabled}
+      ignoresDoubleTap={ignoresDoubleTap}
       onPress={onPress}
       style={[styles.button, isFlexible && styles.flexible, { backgroundColor: colors[surface] }]}
     >

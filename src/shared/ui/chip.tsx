@@ -17,6 +17,7 @@ interface ChipProps {
   isSelected?: boolean;
   isDashed?: boolean;
   isFlexible?: boolean;
+  ignoresDoubleTap?: boolean;
   onPress(): void;
 }
 
@@ -28,6 +29,7 @@ export function Chip({
   isSelected,
   isDashed,
   isFlexible,
+  ignoresDoubleTap,
   onPress,
 }: ChipProps): ReactElement {
   const colors = useColors();
@@ -39,6 +41,7 @@ export function Chip({
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
       aria-label={accessibilityLabel}
+      ignoresDoubleTap={ignoresDoubleTap}
       onPress={onPress}
       style={[styles.touchArea, isFlexible && styles.flexible]}
     >

@@ -62,7 +62,7 @@ export function TrialStrip({ formulaId, rootId }: TrialStripProps): ReactElement
           ),
         )}
       </ScrollView>
-      <Chip label="Clone trial" icon={CopyPlus} isDashed onPress={openClone} />
+      <Chip label="Clone trial" icon={CopyPlus} isDashed ignoresDoubleTap onPress={openClone} />
     </Row>
   );
 }
