@@ -37,3 +37,11 @@ test('the ceiling count leads to a badge that is out of view', async ({ page }) 
   await page.getByRole('button', { name: '1 over ceiling' }).click();
   await expect(page.getByRole('button', { name: /^Clamp/ })).toBeInViewport();
 });
+
+test('text entered as a field gains focus is not selected again', async ({ page }) => {
+  await page.goto('/formulas/ambre?workspace=sample');
+  const field = page.getByLabel(/^Parts of/).first();
+  await field.fill('1');
+  await page.keyboard.type('25', { delay: 50 });
+  await expect(field).toHaveValue('125');
+});

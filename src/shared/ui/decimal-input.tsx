@@ -27,7 +27,8 @@ export function DecimalInput({
 }: DecimalInputProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
-  // `selectTextOnFocus` alone loses the selection when the caller swaps the text at focus.
+  // Not `selectTextOnFocus`: it loses the selection when the caller swaps the text at focus, and
+  // on Android it selects again at the next layout, so that a digit replaces those typed before it.
   const [isAllSelected, setIsAllSelected] = useState(false);
   return (
     <FieldFrame
@@ -39,7 +40,6 @@ export function DecimalInput({
         variant="bodyStrong"
         keyboardType="decimal-pad"
         returnKeyType="done"
-        selectTextOnFocus
         selection={isAllSelected ? { start: 0, end: props.value.length } : undefined}
         onPressIn={() => setIsAllSelected(false)}
         onFocus={(event) => {

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { SPACING } from '../theme/tokens';
 import { ScreenScrollView } from './screen';
 
@@ -16,6 +16,8 @@ export function VirtualList<Item>(
       contentContainerStyle={styles.content}
       // The default anchors the first visible item, which hides an item inserted above it.
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      // Ends typing before the focused field can be scrolled away and recycled.
+      onScrollBeginDrag={Keyboard.dismiss}
       {...props}
     />
   );
