@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -11,8 +11,12 @@ import { goBack } from './go-back';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { ToastHost } from './toast-host';
+import { Touchable } from './touchable';
 
 const DISMISS_DISTANCE = 80;
+/** How far the panel rises while the navigator fades the route in. */
+const ENTRY_DISTANCE = 64;
+const SETTLE_TIMING = { duration: ANIMATION_DURATION_MS };
 
 interface SheetProps {
   title: string;
@@ -34,15 +38,16 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const dragDistance = useSharedValue(0);
+  const offsetY = useSharedValue(ENTRY_DISTANCE);
+  useEffect(() => offsetY.set(withTiming(0, SETTLE_TIMING)), [offsetY]);
   const dragGesture = Gesture.Pan()
     .activeOffsetY(10)
-    .onUpdate(({ translationY }) => dragDistance.set(Math.max(0, translationY)))
+    .onUpdate(({ translationY }) => offsetY.set(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
       if (translationY > DISMISS_DISTANCE) scheduleOnRN(goBack);
-      dragDistance.set(withTiming(0, { duration: ANIMATION_DURATION_MS }));
+      else offsetY.set(withTiming(0, SETTLE_TIMING));
     });
-  const dragOffset = useAnimatedStyle(() => ({ transform: [{ translateY: dragDistance.get() }] }));
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
   const panelStyle = {
     backgroundColor: colors.background,
     paddingBottom: insets.bottom + SPACING.sm,
@@ -53,8 +58,7 @@ export function Sheet({
       behavior="padding"
       style={[styles.root, { backgroundColor: colors.backdrop }]}
     >
-      <Pressable
-        role="button"
+      <Touchable
         aria-label="Close"
         onPress={goBack}
         style={[styles.backdrop, { minHeight: insets.top + SPACING.xl }]}
@@ -64,7 +68,7 @@ export function Sheet({
         aria-modal
         aria-label={title}
         onAccessibilityEscape={goBack}
-        style={[styles.panel, panelStyle, dragOffset]}
+        style={[styles.panel, panelStyle, offsetStyle]}
       >
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false} style={styles.header}>
