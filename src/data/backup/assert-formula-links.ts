@@ -1,12 +1,9 @@
+import { formatFormulaName } from '@/shared/format/format-formula-names';
 import type { Formula } from '@/shared/formulation/records/formula';
 import { SIZE_LIMITS } from '@/shared/formulation/size-limits';
 import { RefusalError } from '@/shared/refusal-error';
 
 type FormulasById = ReadonlyMap<string, Formula>;
-
-export function labelFormula({ name, trialNumber }: Formula): string {
-  return trialNumber > 1 ? `“${name}” (trial ${trialNumber})` : `“${name}”`;
-}
 
 /** Refuses a missing parent and a parent cycle. Each formula is visited once, without recursion. */
 export function assertParentLinks(formulasById: FormulasById): void {
@@ -52,5 +49,5 @@ export function assertAccordLinks(formulasById: FormulasById): void {
 }
 
 function refuseFormula(formula: Formula, fault: string): never {
-  throw new RefusalError(`Formula ${labelFormula(formula)}: ${fault}.`);
+  throw new RefusalError(`Formula ${formatFormulaName(formula)}: ${fault}.`);
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { formatFormulaName } from '@/shared/format/format-formula-names';
 import { batchRecordSchema, type BatchRecord } from '@/shared/formulation/records/batch-record';
 import { evaluationSchema, type Evaluation } from '@/shared/formulation/records/evaluation';
 import { formulaHeaderSchema, type Formula } from '@/shared/formulation/records/formula';
@@ -11,11 +12,11 @@ import { SIZE_LIMITS } from '@/shared/formulation/size-limits';
 import { RefusalError } from '@/shared/refusal-error';
 import { BUILT_IN_MATERIALS } from '../reference/built-in-materials';
 import { runStepsSync, scaleSteps, type Steps } from '../workspace/steps';
-import { assertAccordLinks, assertParentLinks, labelFormula } from './assert-formula-links';
+import { assertAccordLinks, assertParentLinks } from './assert-formula-links';
 import type { Backup } from './backup';
 import { getTextField, labelRecord, parseBackupRecord } from './parse-backup-record';
 import { parseBackupSections } from './parse-backup-sections';
-import { reassignMaterialIds } from './reassign-material-ids';
+import { reassignIds } from './reassign-ids';
 
 export { isBackupText } from './parse-backup-sections';
 
@@ -71,7 +72,7 @@ export function* readBackupInSteps(text: string): Steps<Backup> {
   });
   const batchRecords = readBatchRecords(sections.batchRecords, formulasById);
 
-  return reassignMaterialIds({
+  return reassignIds({
     exportedAt: sections.exportedAt,
     materials: materials.map((material) => ({
       ...material,
@@ -133,7 +134,7 @@ function attachItems(
     getLabel(record, index) {
       const formula = formulasById.get(getTextField(record, 'formulaId') ?? '');
       return formula
-        ? `Row ${formula.items.length + 1} of ${labelFormula(formula)}`
+        ? `Row ${formula.items.length + 1} of ${formatFormulaName(formula)}`
         : `Formula row ${index + 1}`;
     },
     getKey: ({ id }) => id,
@@ -177,7 +178,7 @@ function describeFormulaSection(
   return {
     getLabel(record, index) {
       const formula = formulasById.get(getTextField(record, 'formulaId') ?? '');
-      return `${noun} ${formula ? `of ${labelFormula(formula)}` : index + 1}`;
+      return `${noun} ${formula ? `of ${formatFormulaName(formula)}` : index + 1}`;
     },
     getKey: ({ formulaId }) => formulaId,
     findFault: ({ formulaId }) => (formulasById.has(formulaId) ? undefined : MISSING_FORMULA),

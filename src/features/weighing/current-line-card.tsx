@@ -2,6 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { describeDilution } from '@/shared/format/describe-batch';
+import { calculateDrops } from '@/shared/formulation/batch';
 import type {
   LineProgress,
   WeighingProgress,
@@ -40,7 +41,7 @@ export function CurrentLineCard({ current, weighing }: CurrentLineCardProps): Re
   function describeAmount(): string | undefined {
     if (remainingGrams === 0) return `Target ${formatLineGrams(line, targetGrams, format)} g`;
     if (line.dropMassMg === null) return undefined;
-    const drops = (remainingGrams * 1000) / line.dropMassMg;
+    const drops = calculateDrops(remainingGrams, line.dropMassMg);
     return `${format.formatDrops(drops)} ${drops < 1.5 ? 'drop' : 'drops'}`;
   }
   const amountDetail = describeAmount();

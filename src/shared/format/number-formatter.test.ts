@@ -1,17 +1,6 @@
+import { ENGLISH, GERMAN } from '@test/locales';
 import { createNumberFormatter } from './number-formatter';
 
-const ENGLISH = {
-  languageTag: 'en-GB',
-  decimalSeparator: '.',
-  groupingSeparator: ',',
-  currencyCode: 'GBP',
-};
-const GERMAN = {
-  languageTag: 'de-DE',
-  decimalSeparator: ',',
-  groupingSeparator: '.',
-  currencyCode: 'EUR',
-};
 const formatter = createNumberFormatter(ENGLISH);
 
 test.each([

@@ -1,4 +1,5 @@
 import { roundHalfUp } from '../formulation/arithmetic';
+import { getCarrierDecimals, GRAM_DECIMALS } from '../formulation/gram-decimals';
 import type { Locale } from './locale';
 
 export interface NumberFormatter {
@@ -33,7 +34,7 @@ export function createNumberFormatter(locale: Locale): NumberFormatter {
   }
 
   /** A positive value that would round to zero is shown as less than the smallest step. */
-  function formatPositive(value: number, minDecimals: number, maxDecimals: number): string {
+  function formatPositive(value: number, minDecimals: number, maxDecimals = minDecimals): string {
     if (value > 0 && roundHalfUp(value, maxDecimals) === 0) {
       return `<${formatDigits(10 ** -maxDecimals, maxDecimals, maxDecimals)}`;
     }
@@ -46,10 +47,9 @@ export function createNumberFormatter(locale: Locale): NumberFormatter {
     formatAmount: (value) => formatPositive(value, 2, getAmountDecimals(Math.abs(value))),
     formatEditable: (value) =>
       String(roundHalfUp(value, MAX_DECIMALS)).replace('.', locale.decimalSeparator),
-    formatGrams: (grams) => formatPositive(grams, 3, 3),
-    formatCarrierGrams: (grams) =>
-      roundHalfUp(grams, 3) >= 10 ? formatDigits(grams, 2, 2) : formatPositive(grams, 3, 3),
-    formatDrops: (drops) => formatPositive(drops, 0, 0),
+    formatGrams: (grams) => formatPositive(grams, GRAM_DECIMALS),
+    formatCarrierGrams: (grams) => formatPositive(grams, getCarrierDecimals(grams)),
+    formatDrops: (drops) => formatPositive(drops, 0),
     formatCount: (count, singular, plural = `${singular}s`) =>
       `${formatDigits(count, 0, 0)} ${count === 1 ? singular : plural}`,
   };

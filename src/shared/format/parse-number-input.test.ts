@@ -1,18 +1,6 @@
+import { ENGLISH, GERMAN } from '@test/locales';
 import { partsSchema } from '../formulation/records/formula-item';
 import { parseNumberInput } from './parse-number-input';
-
-const ENGLISH = {
-  languageTag: 'en-GB',
-  decimalSeparator: '.',
-  groupingSeparator: ',',
-  currencyCode: 'GBP',
-};
-const GERMAN = {
-  languageTag: 'de-DE',
-  decimalSeparator: ',',
-  groupingSeparator: '.',
-  currencyCode: 'EUR',
-};
 
 test.each([
   ['0,25', 0.25],

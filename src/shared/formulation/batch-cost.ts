@@ -1,9 +1,7 @@
 import { exceedsLimit, sumBy } from './arithmetic';
 import type { Batch, BatchLine } from './batch';
-import type { InventoryEntry } from './records/inventory-entry';
+import type { Inventory } from './records/inventory-entry';
 import type { Material } from './records/material';
-
-type Inventory = ReadonlyMap<string, InventoryEntry>;
 
 /** Solvents have no price, and count neither in `amount` nor as unpriced. */
 interface Cost {

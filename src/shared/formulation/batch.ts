@@ -1,7 +1,7 @@
 import { sumBy } from './arithmetic';
 import type { ComposedRow, Composition } from './composition';
 import type { Formula } from './records/formula';
-import { GRADE_PROPERTIES, SOLVENT_PROPERTIES } from './vocabulary';
+import { GRADE_PROPERTIES, SOLVENT_PROPERTIES, type Grade } from './vocabulary';
 
 export interface BatchLine {
   row: ComposedRow;
@@ -24,11 +24,11 @@ export interface Batch {
 /** Scales a formula to its bottle or finished mass. All figures are unrounded. */
 export function calculateBatch(composition: Composition): Batch {
   const { concentrateGrams, carrierGrams } = calculateBatchMasses(composition);
-  const relativeMass = sumBy(composition.rows, (row) => row.item.parts * row.massPerPart);
-  const scale = relativeMass > 0 ? concentrateGrams / relativeMass : 0;
+  const totalMass = sumBy(composition.rows, (row) => row.relativeMass);
+  const scale = totalMass > 0 ? concentrateGrams / totalMass : 0;
   const lines = composition.rows.map((row) => {
-    const grams = scale * row.item.parts * row.massPerPart;
-    return { row, grams, drops: (grams * 1000) / row.dropMassMg };
+    const grams = scale * row.relativeMass;
+    return { row, grams, drops: calculateDrops(grams, row.dropMassMg) };
   });
   const totalGrams = concentrateGrams + carrierGrams;
   const concentratePercent = (concentrateGrams / totalGrams) * 100;
@@ -55,12 +55,20 @@ function calculateBatchMasses({
     const concentrateGrams = formula.batchGrams * (formula.strengthPercent / 100);
     return { concentrateGrams, carrierGrams: formula.batchGrams - concentrateGrams };
   }
-  const concentrateMl = formula.bottleMl * (GRADE_PROPERTIES[formula.grade].volumePercent / 100);
+  const concentrateMl = calculateConcentrateMl(formula.bottleMl, formula.grade);
   const carrierMl = formula.bottleMl - concentrateMl;
   return {
     concentrateGrams: concentrateMl * specificGravity,
     carrierGrams: carrierMl * SOLVENT_PROPERTIES[formula.carrier].specificGravity,
   };
+}
+
+export function calculateConcentrateMl(bottleMl: number, grade: Grade): number {
+  return bottleMl * (GRADE_PROPERTIES[grade].volumePercent / 100);
+}
+
+export function calculateDrops(grams: number, dropMassMg: number): number {
+  return (grams * 1000) / dropMassMg;
 }
 
 /** Returns the relative mass of finished product that one part of `row` makes, carrier included. */

@@ -7,6 +7,7 @@ import {
   type FixedParts,
 } from './allocate-parts';
 import { exceedsLimit, roundHalfUp, sumBy } from './arithmetic';
+import { isOverCeiling } from './ceilings';
 import type { Composition, NeatMaterial } from './composition';
 import { getLockedParts, getParts } from './normalize';
 
@@ -51,10 +52,6 @@ export function clampMaterial(composition: Composition, materialId: string): num
   }
   const heldParts = holdCeilings(composition, plainParts) ?? plainParts;
   return fillRemainder(parts, heldParts, formula.targetTotal);
-}
-
-function isOverCeiling({ material, neatShare }: NeatMaterial): boolean {
-  return exceedsLimit(neatShare, material.ceilingPercent);
 }
 
 /** Returns `undefined` when holding leaves no row to take up the remainder. */

@@ -37,8 +37,8 @@ function composeNestedFormula(
     const share = totalParts > 0 ? (item.parts / totalParts) * 100 : 0;
     return composeRow(item, resolveSource(item, path, traversal), share, formula.partsBasis);
   });
-  const mass = sumBy(rows, getRelativeMass);
-  const volume = sumBy(rows, (row) => getRelativeMass(row) / row.specificGravity);
+  const mass = sumBy(rows, (row) => row.relativeMass);
+  const volume = sumBy(rows, (row) => row.relativeMass / row.specificGravity);
   return {
     formula,
     rows,
@@ -48,10 +48,6 @@ function composeNestedFormula(
     specificGravity: volume > 0 ? mass / volume : 1,
     accordDepth: Math.max(0, ...rows.map(({ accord }) => (accord ? accord.accordDepth + 1 : 0))),
   };
-}
-
-function getRelativeMass(row: ComposedRow): number {
-  return row.item.parts * row.massPerPart;
 }
 
 function resolveSource(item: FormulaItem, path: Formula[], traversal: Traversal): RowSource {
@@ -84,7 +80,7 @@ function resolveAccordSource(accordId: string, path: Formula[], traversal: Trave
 function sumNeatMaterials(rows: ComposedRow[], totalMass: number): NeatMaterial[] {
   const neatByMaterialId = new Map<string, NeatMaterial>();
   for (const row of rows) {
-    const rowMassFraction = totalMass > 0 ? getRelativeMass(row) / totalMass : 0;
+    const rowMassFraction = totalMass > 0 ? row.relativeMass / totalMass : 0;
     for (const { material, tier, massFraction, neatShare } of row.components) {
       const neat = neatByMaterialId.get(material.id) ?? {
         material,

@@ -53,6 +53,11 @@ export function calculateDilutedSpecificGravity(
   return 1 / (strength / undilutedSpecificGravity + diluentVolume);
 }
 
+/** The relative mass of one part of a liquid of `specificGravity`. */
+export function getMassPerPart(specificGravity: number, partsBasis: PartsBasis): number {
+  return partsBasis === 'volume' ? specificGravity : 1;
+}
+
 export function composeRow(
   item: FormulaItem,
   source: RowSource,
@@ -60,10 +65,10 @@ export function composeRow(
   partsBasis: PartsBasis,
 ): ComposedRow {
   const specificGravity = calculateDilutedSpecificGravity(source.specificGravity, item);
-  const isByVolume = partsBasis === 'volume';
+  const massPerPart = getMassPerPart(specificGravity, partsBasis);
   const components = source.components.map(({ material, tier, massFraction: sourceFraction }) => {
     const massFraction = sourceFraction * (item.dilutionPercent / 100);
-    const basisFactor = isByVolume ? specificGravity / material.specificGravity : 1;
+    const basisFactor = massPerPart / getMassPerPart(material.specificGravity, partsBasis);
     const neatPartsPerPart = massFraction * basisFactor;
     return { material, tier, massFraction, neatPartsPerPart, neatShare: share * neatPartsPerPart };
   });
@@ -77,7 +82,8 @@ export function composeRow(
     specificGravity,
     undilutedSpecificGravity: source.specificGravity,
     dropMassMg: source.dropMassMg * (specificGravity / source.specificGravity),
-    massPerPart: isByVolume ? specificGravity : 1,
+    massPerPart,
+    relativeMass: item.parts * massPerPart,
     components,
   };
 }

@@ -40,6 +40,8 @@ export interface ComposedRow {
   dropMassMg: number;
   /** Relative mass of one part: the row's specific gravity by volume, 1 by weight. */
   massPerPart: number;
+  /** `parts × massPerPart`: proportional to the row's grams in any batch. */
+  relativeMass: number;
   components: RowComponent[];
 }
 

@@ -1,4 +1,4 @@
-import { calculateDilutedSpecificGravity } from './compose-row';
+import { calculateDilutedSpecificGravity, getMassPerPart } from './compose-row';
 import type { ComposedRow } from './composition';
 import type { FormulaItem } from './records/formula-item';
 import { toStoredParts } from './stored-parts';
@@ -12,10 +12,7 @@ export function calculateEquivalentParts(
   dilution: Dilution,
   partsBasis: PartsBasis,
 ): number {
-  const neatMass = row.item.parts * row.massPerPart * row.item.dilutionPercent;
-  const massPerPart =
-    partsBasis === 'volume'
-      ? calculateDilutedSpecificGravity(row.undilutedSpecificGravity, dilution)
-      : 1;
-  return toStoredParts(neatMass / (massPerPart * dilution.dilutionPercent));
+  const specificGravity = calculateDilutedSpecificGravity(row.undilutedSpecificGravity, dilution);
+  const stockMass = (row.relativeMass * row.item.dilutionPercent) / dilution.dilutionPercent;
+  return toStoredParts(stockMass / getMassPerPart(specificGravity, partsBasis));
 }

@@ -16,7 +16,7 @@ export function calculateTierRatios(composition: Composition): Record<Tier, numb
   };
 }
 
-export type BandStatus = 'below' | 'inside' | 'above';
+type BandStatus = 'below' | 'inside' | 'above';
 
 /** Judges `ratio` at the one decimal that is displayed, so the color agrees with the figure. */
 export function getBandStatus(ratio: number, [minimum, maximum]: [number, number]): BandStatus {

@@ -1,6 +1,7 @@
 import { roundHalfUp } from './arithmetic';
+import { calculateConcentrateMl, calculateDrops } from './batch';
 import type { Material } from './records/material';
-import { GRADE_PROPERTIES, type Grade } from './vocabulary';
+import type { Grade } from './vocabulary';
 
 export function calculateStockDilution(
   neatGrams: number,
@@ -14,7 +15,7 @@ export function convertMassToDrops(
   grams: number,
   { specificGravity, dropMassMg }: Pick<Material, 'specificGravity' | 'dropMassMg'>,
 ): { drops: number; volumeMl: number } {
-  return { drops: (grams * 1000) / dropMassMg, volumeMl: grams / specificGravity };
+  return { drops: calculateDrops(grams, dropMassMg), volumeMl: grams / specificGravity };
 }
 
 interface FlaconYieldInput {
@@ -39,7 +40,7 @@ export function calculateFlaconYield({
   grade,
   specificGravity,
 }: FlaconYieldInput): FlaconYield {
-  const gramsPerBottle = bottleMl * (GRADE_PROPERTIES[grade].volumePercent / 100) * specificGravity;
+  const gramsPerBottle = calculateConcentrateMl(bottleMl, grade) * specificGravity;
   const bottleCount = Math.floor(roundHalfUp(stockGrams / gramsPerBottle, EXACT_FIT_DECIMALS));
   const leftoverGrams = roundHalfUp(stockGrams - bottleCount * gramsPerBottle, EXACT_FIT_DECIMALS);
   return { bottleCount, gramsPerBottle, leftoverGrams: Math.max(0, leftoverGrams) };

@@ -1,6 +1,7 @@
 import { roundHalfUp, sumBy } from './arithmetic';
 import type { Batch, BatchLine } from './batch';
 import type { Dilution } from './dilute-row';
+import { GRAM_DECIMALS } from './gram-decimals';
 import type { FormulaHeader } from './records/formula';
 import { SOLVENT_PROPERTIES } from './vocabulary';
 
@@ -9,7 +10,7 @@ const STOCK_PERCENTS = [10, 1, 0.1];
 
 /** Judged at the milligram that is shown, so the mark agrees with the figure. */
 export function isTooSmallToWeigh(grams: number): boolean {
-  return grams > 0 && roundHalfUp(grams, 3) < MIN_WEIGHABLE_GRAMS;
+  return grams > 0 && roundHalfUp(grams, GRAM_DECIMALS) < MIN_WEIGHABLE_GRAMS;
 }
 
 /**

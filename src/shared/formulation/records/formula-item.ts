@@ -47,6 +47,12 @@ export const formulaItemSchema = z
     return z.NEVER;
   });
 
+/** Returns the source's own fields, without the rest of the row. */
+export function getItemSource(item: ItemSource): ItemSource {
+  if ('materialId' in item) return { materialId: item.materialId, tier: item.tier };
+  return 'solvent' in item ? { solvent: item.solvent } : { accordFormulaId: item.accordFormulaId };
+}
+
 /** Creates a neat, unlocked row of 1 part. */
 export function createItem(id: string, formulaId: string, source: ItemSource): FormulaItem {
   return {

@@ -26,3 +26,6 @@ export const inventoryEntrySchema = z.object({
   storageLocation: createTextSchema(120).default(''),
 });
 export type InventoryEntry = z.output<typeof inventoryEntrySchema>;
+
+/** By material id. */
+export type Inventory = ReadonlyMap<string, InventoryEntry>;

@@ -1,8 +1,9 @@
 import { sumBy } from '../arithmetic';
 import { calculateBatch, canMeasureInDrops } from '../batch';
 import type { ComposedRow, Composition } from '../composition';
+import { listIngredients, type Stock } from '../ingredients';
 import { batchRecordSchema, type BatchRecord, type WeighingLine } from '../records/batch-record';
-import type { FormulaItem, ItemSource } from '../records/formula-item';
+import { getItemSource } from '../records/formula-item';
 import { SOLVENT_PROPERTIES, SOLVENTS, type Carrier, type Solvent } from '../vocabulary';
 
 /** Copies the formula's current batch into a record that has no steps yet. */
@@ -28,10 +29,6 @@ export function createBatchRecord(
 }
 
 export function createRowLine(row: ComposedRow, targetGrams: number): WeighingLine {
-  const solvents = (row.accord ? SOLVENTS : []).map((solvent) => ({
-    solvent,
-    massFraction: calculateSolventFraction(row, solvent, new Map()),
-  }));
   return {
     name: row.name,
     source: getItemSource(row.item),
@@ -46,7 +43,7 @@ export function createRowLine(row: ComposedRow, targetGrams: number): WeighingLi
       tier,
       massFraction,
     })),
-    solvents: solvents.filter(({ massFraction }) => massFraction > 0),
+    solvents: row.accord ? listSolvents(row) : [],
   };
 }
 
@@ -63,27 +60,20 @@ function createCarrierLine(carrier: Carrier, targetGrams: number): WeighingLine 
   };
 }
 
-function getItemSource(item: FormulaItem): ItemSource {
-  if ('materialId' in item) return { materialId: item.materialId, tier: item.tier };
-  return 'solvent' in item ? { solvent: item.solvent } : { accordFormulaId: item.accordFormulaId };
+/** Sums the solvent rows and the diluents inside an accord row. */
+function listSolvents(row: ComposedRow): WeighingLine['solvents'] {
+  const ingredients = listIngredients(row);
+  return SOLVENTS.map((solvent) => ({
+    solvent,
+    massFraction: sumBy(
+      ingredients,
+      ({ stock, massFraction }) => massFraction * getSolventFraction(stock, solvent),
+    ),
+  })).filter(({ massFraction }) => massFraction > 0);
 }
 
-/** Returns the fraction of the row's mass that is `solvent`. Each accord is visited once. */
-function calculateSolventFraction(
-  { item, accord }: ComposedRow,
-  solvent: Solvent,
-  fractionByAccord: Map<Composition, number>,
-): number {
-  if (accord && !fractionByAccord.has(accord)) {
-    const getMass = (row: ComposedRow): number => row.item.parts * row.massPerPart;
-    const solventMass = sumBy(
-      accord.rows,
-      (row) => getMass(row) * calculateSolventFraction(row, solvent, fractionByAccord),
-    );
-    fractionByAccord.set(accord, solventMass && solventMass / sumBy(accord.rows, getMass));
-  }
-  const isSolventRow = 'solvent' in item && item.solvent === solvent;
-  const undilutedFraction = (accord && fractionByAccord.get(accord)) ?? Number(isSolventRow);
-  const strength = item.dilutionPercent / 100;
-  return strength * undilutedFraction + (item.diluent === solvent ? 1 - strength : 0);
+function getSolventFraction(stock: Stock, solvent: Solvent): number {
+  const strength = stock.dilutionPercent / 100;
+  const sourceFraction = 'solvent' in stock && stock.solvent === solvent ? strength : 0;
+  return sourceFraction + (stock.diluent === solvent ? 1 - strength : 0);
 }

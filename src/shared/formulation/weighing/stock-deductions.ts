@@ -1,9 +1,8 @@
 import { roundHalfUp } from '../arithmetic';
 import type { BatchRecord } from '../records/batch-record';
-import type { InventoryEntry } from '../records/inventory-entry';
+import type { Inventory, InventoryEntry } from '../records/inventory-entry';
 import type { WeighingProgress } from './weighing-progress';
 
-type Inventory = ReadonlyMap<string, InventoryEntry>;
 type StockChange = BatchRecord['deductions'][number];
 
 const STOCK_DECIMALS = 6;

@@ -1,7 +1,6 @@
 import { roundHalfUp, sumBy } from '../arithmetic';
+import { getCarrierDecimals, GRAM_DECIMALS } from '../gram-decimals';
 import type { BatchRecord, WeighingLine, WeighingStep } from '../records/batch-record';
-
-const SCALE_DECIMALS = 3;
 
 interface LineState {
   line: WeighingLine;
@@ -77,15 +76,16 @@ export function calculateProgress({
 /** Rounds as the figure is shown. A target below the scale's last digit stays positive. */
 function scaleTarget(line: WeighingLine, scaleFactor: number): number {
   const grams = line.targetGrams * scaleFactor;
-  const isLargeCarrier = line.source === null && grams >= 10;
-  return roundHalfUp(grams, isLargeCarrier ? 2 : SCALE_DECIMALS) || grams;
+  const decimals = line.source === null ? getCarrierDecimals(grams) : GRAM_DECIMALS;
+  const roundedGrams = roundHalfUp(grams, decimals);
+  return roundedGrams > 0 ? roundedGrams : grams;
 }
 
 function compareWithTarget(state: LineState, scaleFactor: number): LineProgress {
   const targetGrams = scaleTarget(state.line, scaleFactor);
   const missingGrams =
     state.pouredGrams > 0
-      ? roundHalfUp(targetGrams - state.pouredGrams, SCALE_DECIMALS)
+      ? roundHalfUp(targetGrams - state.pouredGrams, GRAM_DECIMALS)
       : targetGrams;
   const openGrams = state.isKept ? 0 : missingGrams;
   return {
@@ -117,7 +117,7 @@ export function createPourStep(
 
 /** Positive when more than the target was poured; 0 when the scale could not tell them apart. */
 export function calculateDeviationGrams({ pouredGrams, targetGrams }: LineProgress): number {
-  return pouredGrams > 0 ? roundHalfUp(pouredGrams - targetGrams, SCALE_DECIMALS) : -targetGrams;
+  return pouredGrams > 0 ? roundHalfUp(pouredGrams - targetGrams, GRAM_DECIMALS) : -targetGrams;
 }
 
 /** Replays the record as if `step` came next. */
