@@ -9,7 +9,7 @@ export interface DriverOperation {
 }
 
 /** Calls `proceed` to perform the operation, or throws to fail it. */
-export type Interceptor = <Result>(operation: DriverOperation, proceed: () => Result) => Result;
+type Interceptor = <Result>(operation: DriverOperation, proceed: () => Result) => Result;
 
 /** Returns a driver that passes every statement and file operation through `intercept`. */
 export function interceptDriver(driver: DatabaseDriver, intercept: Interceptor): DatabaseDriver {

@@ -22,7 +22,7 @@ const sectionsSchema = z.object({
 });
 
 /** A backup file's sections, whose records are not validated yet. */
-export type BackupSections = z.output<typeof sectionsSchema>;
+type BackupSections = z.output<typeof sectionsSchema>;
 
 /** Tells a backup, even a faulty one, from the other files that can be imported. */
 export function isBackupText(text: string): boolean {

@@ -11,7 +11,7 @@ import {
 } from '../restore-points/take-restore-point';
 import { createWorkspace, type Workspace } from './workspace';
 
-export interface LaunchOptions extends ReplacementOptions {
+interface LaunchOptions extends ReplacementOptions {
   migrations?: readonly string[];
 }
 
