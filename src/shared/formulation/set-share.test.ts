@@ -22,3 +22,7 @@ test('refuses when every other row is locked', () => {
     'No other unlocked row',
   );
 });
+
+test('refuses a row that is no longer in the formula', () => {
+  expect(() => calculatePartsForShare(formula, 'removed', 25)).toThrow('has been removed');
+});

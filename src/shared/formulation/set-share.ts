@@ -7,10 +7,11 @@ import { toStoredParts } from './stored-parts';
 /** Returns each row's parts with one row at `share` percent of the same total. */
 export function calculatePartsForShare(formula: Formula, itemId: string, share: number): number[] {
   const parts = getParts(formula);
+  const rowIndex = formula.items.findIndex((item) => item.id === itemId);
+  if (rowIndex < 0) throw new RefusalError('This row has been removed');
   const totalParts = sumParts(parts);
   if (totalParts === 0) throw new RefusalError('Every row is 0. Give one an amount first');
 
-  const rowIndex = formula.items.findIndex((item) => item.id === itemId);
   const fixedParts = new Map(getLockedParts(formula));
   fixedParts.set(rowIndex, toStoredParts((share / 100) * totalParts));
   const remainder = calculateRemainder(parts, fixedParts, totalParts);
