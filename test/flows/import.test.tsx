@@ -33,6 +33,23 @@ test('adds a pasted formula once its unread line has an amount', async () => {
   expect(await screen.findByLabelText('Parts of Rose oxide')).toHaveDisplayValue('0.50');
 });
 
+test('asks before typed text is left behind', async () => {
+  await renderApp('/import');
+  fillField('Text to import', 'Hedione 40');
+  await pressControl('Back');
+  await pressControl('Keep editing');
+  expect(screen.getByLabelText('Text to import')).toHaveDisplayValue('Hedione 40');
+});
+
+test('asks before the answers of a review are left behind', async () => {
+  await reviewText('Bergamot 30\nHedione 70');
+  await pressControl(/the FCF grade/);
+  await pressControl('Yes, it is FCF');
+  await pressControl('Back');
+  await pressControl('Keep editing');
+  expect(screen.getByRole('button', { name: 'Add formula' })).toBeOnTheScreen();
+});
+
 test('writes nothing during the review', async () => {
   const { database } = await reviewText('Calone 40');
   await screen.findByRole('button', { name: 'Add formula and 1 material' });

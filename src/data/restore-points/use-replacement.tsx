@@ -17,7 +17,7 @@ interface Replacement {
 
 interface ReplacementRunner {
   startReplacement(replacement: Replacement): void;
-  /** Render it in the position of any dialog that precedes it: iOS drops a modal presented during a dismissal. */
+  /** The progress or the failure, for the caller to render. */
   dialog: ReactElement | null;
 }
 

@@ -7,7 +7,7 @@ import { useRunAction } from '@/data/workspace/use-run-action';
 import { useWorkspace } from '@/data/workspace/workspace-context';
 import { useShowToast } from '@/shared/ui/toast-context';
 
-/** Shows no dialog meanwhile: iOS does not present the share sheet while a modal opens or closes. */
+/** Shows no dialog meanwhile: on iOS it would cover the share sheet. */
 export function useExportBackup(): { exportBackup(): void; isExporting: boolean } {
   const workspace = useWorkspace();
   const runAction = useRunAction();

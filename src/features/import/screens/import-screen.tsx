@@ -15,6 +15,7 @@ import { ListRow } from '@/shared/ui/list-row';
 import { Screen } from '@/shared/ui/screen';
 import { Text } from '@/shared/ui/text';
 import { TextField } from '@/shared/ui/text-field';
+import { useDiscardGuard } from '@/shared/ui/use-discard-guard';
 import { loadImportFile, loadImportText } from './load-import-file';
 
 const EXAMPLE_TEXT = 'Green cologne\n\nBergamot FCF 300\nHedione 400\nAmbroxan 10% in DPG 60';
@@ -28,6 +29,7 @@ export function ImportScreen(): ReactElement {
   const [text, setText] = useState('');
   const [textError, setTextError] = useState<string>();
   const [fileError, setFileError] = useState<string>();
+  const discardGuard = useDiscardGuard(text.trim() !== '');
 
   function changeText(nextText: string): void {
     setText(nextText);
@@ -105,6 +107,7 @@ export function ImportScreen(): ReactElement {
         onChangeText={changeText}
         style={styles.field}
       />
+      {discardGuard.dialog}
     </Screen>
   );
 }

@@ -9,10 +9,12 @@ import { BackHeader } from '@/shared/ui/header';
 import { Column } from '@/shared/ui/layout';
 import { Screen } from '@/shared/ui/screen';
 import { useShowToast } from '@/shared/ui/toast-context';
+import { useDiscardGuard } from '@/shared/ui/use-discard-guard';
 import { VirtualList } from '@/shared/ui/virtual-list';
 import { useFormatter } from '@/shared/use-formatter';
 import type { Draft } from '../reading/draft';
 import { createRecords } from '../review/create-records';
+import { NO_DECISIONS } from '../review/decisions';
 import { describeAdditions } from './describe-additions';
 import { listReviewItems } from './list-review-items';
 import { ProblemsBanner } from './problems-banner';
@@ -45,6 +47,7 @@ export function ReviewList({
   const [dialogSubject, setDialogSubject] = useState<DialogSubject>();
   const [areProblemsListed, setAreProblemsListed] = useState(false);
   const [expandedKey, setExpandedKey] = useState<string>();
+  const discardGuard = useDiscardGuard(session.context.decisions !== NO_DECISIONS);
   const { review } = session;
   const [firstProblem] = review.problems;
   const additions = describeAdditions(review, formatter);
@@ -61,6 +64,7 @@ export function ReviewList({
     });
     if (!result.isSaved) return;
     showToast({ message: `Added ${additions}` });
+    discardGuard.markSaved();
     openImportedRecords(result.value);
   }
 
@@ -114,6 +118,7 @@ export function ReviewList({
         />
       )}
       {progressDialog}
+      {discardGuard.dialog}
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import { useServices } from '@/shared/services';
 import { Button } from '@/shared/ui/button';
 import { BackHeader } from '@/shared/ui/header';
 import { Screen } from '@/shared/ui/screen';
-import { useDiscardGuard } from '../fields/use-discard-guard';
+import { useDiscardGuard } from '@/shared/ui/use-discard-guard';
 import { useRunOnce } from '../use-run-once';
 import { CharacterFields } from './character-fields';
 import { ConstituentFields } from './constituent-fields';

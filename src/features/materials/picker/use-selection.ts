@@ -3,7 +3,7 @@ import type { PickerRequest } from '@/data/requests/request';
 import type { FormulaItem, ItemSource } from '@/shared/formulation/records/formula-item';
 import type { Material } from '@/shared/formulation/records/material';
 import { goBack } from '@/shared/ui/go-back';
-import { useDiscardGuard } from '../fields/use-discard-guard';
+import { useDiscardGuard } from '@/shared/ui/use-discard-guard';
 import type { RowState } from '../list/catalog-row';
 import { useRunOnce } from '../use-run-once';
 

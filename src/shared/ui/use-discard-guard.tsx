@@ -1,7 +1,7 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useRef, useState, type ReactElement } from 'react';
-import { Dialog } from '@/shared/ui/dialog';
+import { Dialog } from './dialog';
 
 interface DiscardGuard {
   /** Call it after a save, so that leaving asks nothing. */
@@ -15,7 +15,9 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
   const navigation = useNavigation();
   const isSavedRef = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(hasChanges, ({ data }) => {
+  // A covered route cannot show the question, and is removed only by a flow that has finished.
+  const isFocused = useIsFocused();
+  usePreventRemove(hasChanges && isFocused, ({ data }) => {
     if (isSavedRef.current) navigation.dispatch(data.action);
     else setBlockedAction(data.action);
   });
