@@ -2,9 +2,10 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/tokens';
+import { FormulaCaption, type CaptionedFormula } from './formula-caption';
 import { goBack } from './go-back';
 import { IconButton } from './icon-button';
-import { Row } from './layout';
+import { Column, Row } from './layout';
 import { Text } from './text';
 
 interface HeaderProps {
@@ -24,17 +25,23 @@ export function TabHeader({ title, actions }: HeaderProps): ReactElement {
   );
 }
 
-export function BackHeader({ title, actions }: HeaderProps): ReactElement {
+interface BackHeaderProps extends HeaderProps {
+  /** The formula that the screen is about, named below the title. */
+  formula?: CaptionedFormula;
+}
+
+export function BackHeader({ title, formula, actions }: BackHeaderProps): ReactElement {
   return (
     <Row gap="xs" style={styles.backHeader}>
       <IconButton icon={ChevronLeft} label="Back" onPress={goBack} />
-      <Row isFlexible justify="center">
+      <Column isFlexible align="center">
         {title !== undefined && (
           <Text role="heading" variant="figure" numberOfLines={1}>
             {title}
           </Text>
         )}
-      </Row>
+        {formula && <FormulaCaption formula={formula} />}
+      </Column>
       <Row gap="xs" justify="flex-end" style={styles.actions}>
         {actions}
       </Row>
