@@ -1,8 +1,8 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
+import { Platform, Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../theme/tokens';
 import { FieldFrame } from './field-frame';
-import { Input, type InputProps } from './input';
+import { Input, type InputHandle, type InputProps } from './input';
 import { Text } from './text';
 
 export interface DecimalInputProps extends InputProps {
@@ -17,6 +17,7 @@ const MAX_WIDTH_SCALE = 1.6;
 
 /** A framed decimal keypad field whose text the caller owns. A tap selects all of it. */
 export function DecimalInput({
+  ref,
   unit,
   width = 116,
   isInvalid,
@@ -26,6 +27,8 @@ export function DecimalInput({
   ...props
 }: DecimalInputProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const inputRef = useRef<InputHandle>(null);
+  useImperativeHandle(ref, () => inputRef.current as InputHandle, []);
   const [isFocused, setIsFocused] = useState(false);
   // Not `selectTextOnFocus`: it loses the selection when the caller swaps the text at focus, and
   // on Android it selects again at the next layout, so that a digit replaces those typed before it.
@@ -37,6 +40,7 @@ export function DecimalInput({
       style={{ width: width * Math.min(fontScale, MAX_WIDTH_SCALE) }}
     >
       <Input
+        ref={inputRef}
         variant="bodyStrong"
         keyboardType="decimal-pad"
         returnKeyType="done"
@@ -60,6 +64,16 @@ export function DecimalInput({
         {...props}
       />
       {unit !== undefined && <Text color="textMuted">{unit}</Text>}
+      {Platform.OS === 'android' && !isFocused && (
+        // Android's right-aligned input keeps every drag that starts on it from the scroll view.
+        <Pressable
+          testID="decimal-input-cover"
+          accessible={false}
+          focusable={false}
+          onPress={() => inputRef.current?.focus()}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </FieldFrame>
   );
 }

@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sheet,
   },
   content: { gap: SPACING.lg, padding: PADDING },
-  actions: { paddingHorizontal: PADDING, paddingBottom: PADDING },
+  actions: { padding: PADDING, paddingTop: SPACING.sm },
 });

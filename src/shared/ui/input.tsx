@@ -1,7 +1,10 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, TextInput, useColorScheme, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, useColorScheme, type TextInputProps } from 'react-native';
 import { getMaxFontScale, TYPOGRAPHY, type TextVariant } from '../theme/typography';
 import { useColors } from '../theme/use-colors';
+
+/** iOS makes the highlight behind selected text translucent; Android paints the colour as given. */
+const SELECTION_ALPHA_HEX = Platform.OS === 'android' ? '55' : '';
 
 export type InputHandle = TextInput;
 
@@ -20,7 +23,9 @@ export function Input({ label, variant = 'body', style, ...props }: InputProps):
     <TextInput
       aria-label={label}
       placeholderTextColor={colors.textMuted}
-      selectionColor={colors.accent}
+      selectionColor={colors.accent + SELECTION_ALPHA_HEX}
+      cursorColor={colors.accent}
+      selectionHandleColor={colors.accent}
       keyboardAppearance={useColorScheme() === 'dark' ? 'dark' : 'light'}
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
