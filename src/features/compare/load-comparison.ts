@@ -1,6 +1,7 @@
 import { selectEvaluation } from '@/data/repositories/evaluation-repository';
 import { loadComposition } from '@/data/workspace/load-composition';
 import type { WorkspaceState } from '@/data/workspace/workspace';
+import { formatTrialLabel } from '@/shared/format/format-formula-names';
 import type { Composition } from '@/shared/formulation/composition';
 import type { Evaluation } from '@/shared/formulation/records/evaluation';
 import type { Side, TrialPair } from './trial-pair';
@@ -25,5 +26,5 @@ function loadTrial(state: WorkspaceState, formulaId: string): ComparedTrial | un
   const composition = loadComposition(state, formulaId);
   if (!composition) return undefined;
   const evaluation = selectEvaluation(state.database, formulaId);
-  return { label: `Trial ${composition.formula.trialNumber}`, composition, evaluation };
+  return { label: formatTrialLabel(composition.formula), composition, evaluation };
 }

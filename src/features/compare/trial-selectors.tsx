@@ -3,6 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { FormulaSummary } from '@/data/repositories/formula-repository';
+import { formatTrialLabel } from '@/shared/format/format-formula-names';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/shared/theme/tokens';
 import { useColors } from '@/shared/theme/use-colors';
 import { SeriesSwatch } from '@/shared/ui/charts/series-swatch';
@@ -45,10 +46,10 @@ function TrialSelector({
   const [isOpen, setIsOpen] = useState(false);
   const hasSeveralNames = trials.some(({ name }) => name !== trials[0]?.name);
   const newestFirstOptions = trials
-    .map(({ id, name, trialNumber }) => ({
-      value: id,
-      label: `Trial ${trialNumber}`,
-      detail: hasSeveralNames ? name : undefined,
+    .map((trial) => ({
+      value: trial.id,
+      label: formatTrialLabel(trial),
+      detail: hasSeveralNames ? trial.name : undefined,
     }))
     .reverse();
   const label = newestFirstOptions.find(({ value }) => value === pair[side])?.label;

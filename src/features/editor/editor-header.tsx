@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Share from 'lucide-react-native/icons/share';
@@ -6,9 +7,9 @@ import type { ReactElement } from 'react';
 import { stepHistory } from '@/data/actions/step-history';
 import { useWorkspaceField } from '@/data/workspace/use-query';
 import { useRunAction } from '@/data/workspace/use-run-action';
+import { getSheetHref } from '@/shared/routes';
 import { BackHeader } from '@/shared/ui/header';
 import { IconButton } from '@/shared/ui/icon-button';
-import { openSheet } from './formula-links';
 
 export function EditorHeader({ formulaId }: { formulaId: string }): ReactElement {
   const runAction = useRunAction();
@@ -29,11 +30,15 @@ export function EditorHeader({ formulaId }: { formulaId: string }): ReactElement
             isDisabled={!history?.redoStack.length}
             onPress={() => runAction(stepHistory, formulaId, 'redo')}
           />
-          <IconButton icon={Share} label="Share" onPress={() => openSheet(formulaId, 'export')} />
+          <IconButton
+            icon={Share}
+            label="Share"
+            onPress={() => router.push(getSheetHref(formulaId, 'export'))}
+          />
           <IconButton
             icon={Ellipsis}
             label="Formula menu"
-            onPress={() => openSheet(formulaId, 'formula-menu')}
+            onPress={() => router.push(getSheetHref(formulaId, 'formula-menu'))}
           />
         </>
       }

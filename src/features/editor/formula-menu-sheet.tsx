@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import FileText from 'lucide-react-native/icons/file-text';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { createFormulaFromCopy } from '@/data/actions/create-formula-from-copy';
 import { scaleFormula } from '@/data/actions/scale-formula';
@@ -10,7 +10,9 @@ import { selectFormula } from '@/data/repositories/formula-repository';
 import { useDeleteFormula } from '@/data/workspace/use-delete-formula';
 import { useLiveQuery } from '@/data/workspace/use-query';
 import { useRunAction } from '@/data/workspace/use-run-action';
+import { formatTrialLabel } from '@/shared/format/format-formula-names';
 import type { Formula } from '@/shared/formulation/records/formula';
+import { getFormulaHref, getSheetHref } from '@/shared/routes';
 import { Button } from '@/shared/ui/button';
 import { ListCard } from '@/shared/ui/card';
 import { goBack } from '@/shared/ui/go-back';
@@ -46,14 +48,14 @@ function FormulaMenu({ formula }: { formula: Formula }): ReactElement {
   function openCopy(): void {
     const result = runAction(createFormulaFromCopy, formulaId);
     if (!result.isSaved) return;
-    router.replace({ pathname: '/formulas/[formulaId]', params: { formulaId: result.value.id } });
+    router.replace(getFormulaHref(result.value.id));
     showToast({ message: 'This is your new formula' });
   }
 
   return (
     <Sheet
       title={formula.name}
-      subtitle={`Trial ${formula.trialNumber} · normalizes to ${formatNumber(formula.targetTotal)} parts`}
+      subtitle={`${formatTrialLabel(formula)} · normalizes to ${formatNumber(formula.targetTotal)} parts`}
     >
       <Section title="Scale all, locked rows too">
         <Row>
@@ -87,10 +89,10 @@ function FormulaMenu({ formula }: { formula: Formula }): ReactElement {
         <ListRow
           icon={FileText}
           title="Export PDF"
-          onPress={() => router.replace({ pathname: '/sheets/export', params: { formulaId } })}
+          onPress={() => router.replace(getSheetHref(formulaId, 'export'))}
         />
         <ListRow
-          icon={Trash2}
+          icon={Trash}
           title="Delete this trial"
           color="danger"
           trailing={null}

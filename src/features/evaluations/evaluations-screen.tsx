@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { updateEvaluation } from '@/data/actions/update-evaluation';
 import { useRunAction } from '@/data/workspace/use-run-action';
+import { formatTrialCaption } from '@/shared/format/format-formula-names';
 import { BLOTTER_TIMES } from '@/shared/formulation/records/evaluation';
 import { ListCard } from '@/shared/ui/card';
 import { BackHeader } from '@/shared/ui/header';
@@ -22,7 +23,7 @@ export function EvaluationsScreen({ formulaId }: { formulaId: string }): ReactEl
   return (
     <Screen header={<BackHeader title="Evaluations" />}>
       <Text variant="secondary" color="textMuted" align="center">
-        {formula.name} · Trial {formula.trialNumber}
+        {formatTrialCaption(formula)}
       </Text>
       <MacerationCard formulaId={formulaId} maceration={maceration} />
       <RatingsCard formulaId={formulaId} radar={evaluation?.radar ?? null} />

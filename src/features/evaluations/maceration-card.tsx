@@ -6,6 +6,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { getMacerationStatus } from '@/shared/formulation/maceration-status';
 import type { Maceration } from '@/shared/formulation/records/maceration';
+import { getSheetHref } from '@/shared/routes';
 import { Card } from '@/shared/ui/card';
 import { Icon } from '@/shared/ui/icon';
 import { Column, Row } from '@/shared/ui/layout';
@@ -27,7 +28,7 @@ export function MacerationCard({ formulaId, maceration }: MacerationCardProps): 
   return (
     <Touchable
       aria-label={`${maceration ? 'Edit' : 'Start'} maceration. ${title}. ${detail}`}
-      onPress={() => router.push({ pathname: '/sheets/maceration', params: { formulaId } })}
+      onPress={() => router.push(getSheetHref(formulaId, 'maceration'))}
     >
       <Card>
         <Row gap="md">

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { clearMaceration } from '@/data/actions/clear-maceration';
 import { saveMaceration } from '@/data/actions/save-maceration';
 import { useRunAction } from '@/data/workspace/use-run-action';
+import { formatTrialCaption } from '@/shared/format/format-formula-names';
 import { parseNumberInput } from '@/shared/format/parse-number-input';
 import type { Formula } from '@/shared/formulation/records/formula';
 import { macerationSchema, type Maceration } from '@/shared/formulation/records/maceration';
@@ -66,7 +67,7 @@ function MacerationForm({ formula, maceration }: MacerationFormProps): ReactElem
   return (
     <Sheet
       title="Maceration"
-      subtitle={`${formula.name} · Trial ${formula.trialNumber}`}
+      subtitle={formatTrialCaption(formula)}
       footer={
         <Row>
           {stored && <Button label="Clear" variant="danger" isFlexible onPress={handleClear} />}

@@ -3,6 +3,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFocusedQuery } from '@/data/workspace/use-query';
+import { formatTrialLabel } from '@/shared/format/format-formula-names';
 import { GRADE_PROPERTIES } from '@/shared/formulation/vocabulary';
 import { MIN_TOUCH_SIZE, SPACING } from '@/shared/theme/tokens';
 import { CardSegment, Divider } from '@/shared/ui/card';
@@ -51,7 +52,7 @@ export function FamilyCard({
               {kindName} · {formatCount(neatMaterials.length, 'material')}
             </Text>
             <Row gap="xs" isWrapping style={styles.tags}>
-              <Tag label={`Trial ${formula.trialNumber}`} />
+              <Tag label={formatTrialLabel(formula)} />
               <StatusTags details={details} />
             </Row>
           </Column>

@@ -6,6 +6,7 @@ import { useLiveQuery } from '@/data/workspace/use-query';
 import { useRunAction } from '@/data/workspace/use-run-action';
 import { validateInput } from '@/shared/format/validate-input';
 import { FORMULA_NAME_MAX_LENGTH, formulaHeaderSchema } from '@/shared/formulation/records/formula';
+import { getFormulaHref } from '@/shared/routes';
 import { Button } from '@/shared/ui/button';
 import { ListCard } from '@/shared/ui/card';
 import { PARTS_BASIS_OPTIONS } from '@/shared/ui/options';
@@ -32,7 +33,7 @@ export function NewFormulaSheet(): ReactElement {
     const validation = validateInput(formulaHeaderSchema.shape.name, name);
     if (!validation.isValid) return setNameError(validation.message);
     const result = runAction(createFormula, name, partsBasis);
-    if (result.isSaved) router.replace(`/formulas/${result.value}`);
+    if (result.isSaved) router.replace(getFormulaHref(result.value));
   }
 
   return (

@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { getFormulaHref } from '@/shared/routes';
 import { SPACING } from '@/shared/theme/tokens';
 import { useColors } from '@/shared/theme/use-colors';
 import { Icon } from '@/shared/ui/icon';
@@ -35,7 +36,7 @@ export function SwipeableTrial({
   }
 
   function handlePress(): void {
-    if (!isSwipingRef.current) router.push(`/formulas/${encodeURIComponent(formulaId)}`);
+    if (!isSwipingRef.current) router.push(getFormulaHref(formulaId));
   }
 
   return (

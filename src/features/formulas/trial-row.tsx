@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useFocusedQuery } from '@/data/workspace/use-query';
+import { formatTrialLabel } from '@/shared/format/format-formula-names';
 import { CardSegment } from '@/shared/ui/card';
 import { Column, Row } from '@/shared/ui/layout';
 import { listRowStyles } from '@/shared/ui/list-row';
@@ -31,7 +32,7 @@ export function TrialRow({
         <Column isFlexible>
           <Row isWrapping>
             <Text variant="bodyMedium">
-              Trial {formula.trialNumber}
+              {formatTrialLabel(formula)}
               {formula.name !== familyName && ` · ${formula.name}`}
             </Text>
             <StatusTags details={details} />

@@ -5,6 +5,15 @@ type NamedTrial = Pick<Formula, 'name' | 'trialNumber'>;
 
 const MAX_NAMED_COUNT = 5;
 
+export function formatTrialLabel({ trialNumber }: Pick<Formula, 'trialNumber'>): string {
+  return `Trial ${trialNumber}`;
+}
+
+/** "Fig · Trial 2" */
+export function formatTrialCaption(formula: NamedTrial): string {
+  return `${formula.name} · ${formatTrialLabel(formula)}`;
+}
+
 /** “Fig”, or “Fig” (trial 2) after a family's first trial. */
 export function formatFormulaName({ name, trialNumber }: NamedTrial): string {
   return trialNumber > 1 ? `“${name}” (trial ${trialNumber})` : `“${name}”`;

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import type { ReactElement } from 'react';
+import { getMaterialHref } from '@/shared/routes';
 import type { Composition } from '../formulation/composition';
 import { getEstimatedMaterials } from '../formulation/estimated-materials';
 import { useFormatter } from '../use-formatter';
@@ -19,8 +20,8 @@ export function EstimatedMaterialsBanner({
 
   const isSingle = materials.length === 1;
   const href = isSingle
-    ? `/materials/${encodeURIComponent(firstMaterial.id)}/edit`
-    : `/materials/estimated?formulaId=${encodeURIComponent(composition.formula.id)}`;
+    ? getMaterialHref(firstMaterial.id, 'edit')
+    : { pathname: '/materials/estimated', params: { formulaId: composition.formula.id } };
   return (
     <Banner
       icon={CircleDashed}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
+import { getFormulaHref } from '@/shared/routes';
 import type { SafetyAssessment } from '../formulation/safety/assess-safety';
 import { describeStrength, describeVerdict } from '../formulation/safety/describe-safety';
 import { useFormatter } from '../use-formatter';
@@ -23,8 +24,7 @@ export function SafetyBanner({ assessment, formulaId }: SafetyBannerProps): Reac
       message={describeStrength(assessment, format)}
       action={{
         label: 'Review',
-        onPress: () =>
-          router.push({ pathname: '/formulas/[formulaId]/safety', params: { formulaId } }),
+        onPress: () => router.push(getFormulaHref(formulaId, 'safety')),
       }}
     />
   );

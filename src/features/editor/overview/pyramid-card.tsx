@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -6,12 +7,12 @@ import type { Composition } from '@/shared/formulation/composition';
 import { TARGET_KEY_BY_TIER } from '@/shared/formulation/records/settings';
 import { calculateTierRatios, getBandStatus } from '@/shared/formulation/tier-ratios';
 import { TIERS } from '@/shared/formulation/vocabulary';
+import { getSheetHref } from '@/shared/routes';
 import { SPACING } from '@/shared/theme/tokens';
 import { TextButton } from '@/shared/ui/button';
 import { Card, Divider } from '@/shared/ui/card';
 import { Column, Row } from '@/shared/ui/layout';
 import { Text } from '@/shared/ui/text';
-import { openSheet } from '../formula-links';
 import { TierBar } from './tier-bar';
 
 export function PyramidCard({ composition }: { composition: Composition }): ReactElement {
@@ -41,7 +42,11 @@ export function PyramidCard({ composition }: { composition: Composition }): Reac
         <Text variant="secondary" color="textMuted" isFlexible>
           {isAccord ? 'An accord has no tier targets' : summary}
         </Text>
-        <TextButton label="Balance" icon={Scale} onPress={() => openSheet(formulaId, 'balance')} />
+        <TextButton
+          label="Balance"
+          icon={Scale}
+          onPress={() => router.push(getSheetHref(formulaId, 'balance'))}
+        />
       </Row>
     </Card>
   );

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import Beaker from 'lucide-react-native/icons/beaker';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
@@ -7,13 +8,13 @@ import Shield from 'lucide-react-native/icons/shield';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getFormulaHref, type FormulaTool } from '@/shared/routes';
 import { RADIUS, SPACING } from '@/shared/theme/tokens';
 import { useColors } from '@/shared/theme/use-colors';
 import { Icon } from '@/shared/ui/icon';
 import { Row } from '@/shared/ui/layout';
 import { Text } from '@/shared/ui/text';
 import { Touchable } from '@/shared/ui/touchable';
-import { openTool, type FormulaTool } from '../formula-links';
 
 interface ToolButtonsProps {
   formulaId: string;
@@ -55,7 +56,7 @@ function ToolButton({ formulaId, tool, label, icon, isOverLimit }: ToolButtonPro
   return (
     <Touchable
       aria-label={isOverLimit ? `${label}, over a limit` : label}
-      onPress={() => openTool(formulaId, tool)}
+      onPress={() => router.push(getFormulaHref(formulaId, tool))}
       style={styles.button}
     >
       <View style={[styles.circle, circleColors]}>

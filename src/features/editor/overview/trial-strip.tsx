@@ -2,14 +2,13 @@ import { router } from 'expo-router';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { cloneTrial } from '@/data/actions/clone-trial';
 import { selectFamilyTrials } from '@/data/repositories/formula-repository';
+import { useCloneTrial } from '@/data/workspace/use-clone-trial';
 import { useLiveQuery } from '@/data/workspace/use-query';
-import { useRunAction } from '@/data/workspace/use-run-action';
+import { formatTrialLabel } from '@/shared/format/format-formula-names';
 import { SPACING } from '@/shared/theme/tokens';
 import { Chip } from '@/shared/ui/chip';
 import { Row } from '@/shared/ui/layout';
-import { useShowToast } from '@/shared/ui/toast-context';
 
 /** How much of the strip stays visible before the open trial, in points. */
 const LEADING_WIDTH = 56;
@@ -26,20 +25,12 @@ interface TrialStripProps {
 
 /** The trials scroll sideways, while Clone trial stays in view. */
 export function TrialStrip({ formulaId, rootId }: TrialStripProps): ReactElement {
-  const runAction = useRunAction();
-  const showToast = useShowToast();
+  const cloneTrial = useCloneTrial(showTrial);
   const trials = useLiveQuery(({ database }) => selectFamilyTrials(database, rootId));
   const scrollViewRef = useRef<ScrollView>(null);
 
   function scrollToChip(chipOffset: number): void {
     scrollViewRef.current?.scrollTo({ x: chipOffset - LEADING_WIDTH, animated: false });
-  }
-
-  function openClone(): void {
-    const result = runAction(cloneTrial, formulaId);
-    if (!result.isSaved) return;
-    showTrial(result.value.id);
-    showToast({ message: `You are now editing trial ${result.value.trialNumber}` });
   }
 
   return (
@@ -62,7 +53,13 @@ export function TrialStrip({ formulaId, rootId }: TrialStripProps): ReactElement
           ),
         )}
       </ScrollView>
-      <Chip label="Clone trial" icon={CopyPlus} isDashed ignoresDoubleTap onPress={openClone} />
+      <Chip
+        label="Clone trial"
+        icon={CopyPlus}
+        isDashed
+        ignoresDoubleTap
+        onPress={() => cloneTrial(formulaId)}
+      />
     </Row>
   );
 }
@@ -76,7 +73,7 @@ interface TrialChipProps {
 function TrialChip({ formulaId, trialNumber, isSelected }: TrialChipProps): ReactElement {
   return (
     <Chip
-      label={`Trial ${trialNumber}`}
+      label={formatTrialLabel({ trialNumber })}
       isSelected={isSelected}
       onPress={() => showTrial(formulaId)}
     />

@@ -1,10 +1,11 @@
+import { router } from 'expo-router';
 import Weight from 'lucide-react-native/icons/weight';
 import type { ReactElement } from 'react';
 import { selectWeighingInProgress } from '@/data/repositories/batch-record-repository';
 import { useLiveQuery } from '@/data/workspace/use-query';
 import { calculateProgress } from '@/shared/formulation/weighing/weighing-progress';
+import { getFormulaHref } from '@/shared/routes';
 import { Banner } from '@/shared/ui/banner';
-import { openTool } from '../formula-links';
 
 export function WeighingNotice({ formulaId }: { formulaId: string }): ReactElement | null {
   const record = useLiveQuery(({ database }) => selectWeighingInProgress(database, formulaId));
@@ -16,7 +17,10 @@ export function WeighingNotice({ formulaId }: { formulaId: string }): ReactEleme
       icon={Weight}
       title="Weighing in progress"
       message={`${doneCount} of ${lines.length} weighed. Edits here don't change that batch.`}
-      action={{ label: 'Resume', onPress: () => openTool(formulaId, 'weighing') }}
+      action={{
+        label: 'Resume',
+        onPress: () => router.push(getFormulaHref(formulaId, 'weighing')),
+      }}
     />
   );
 }

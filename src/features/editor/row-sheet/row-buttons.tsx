@@ -1,5 +1,5 @@
 import Replace from 'lucide-react-native/icons/replace';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { removeRow } from '@/data/actions/remove-row';
 import { swapRow } from '@/data/actions/swap-row';
@@ -34,7 +34,7 @@ export function RowButtons({ row }: { row: ComposedRow }): ReactElement {
   return (
     <Row>
       <Button label="Swap" icon={Replace} variant="secondary" isFlexible onPress={openPicker} />
-      <Button label="Remove" icon={Trash2} variant="danger" isFlexible onPress={handleRemove} />
+      <Button label="Remove" icon={Trash} variant="danger" isFlexible onPress={handleRemove} />
     </Row>
   );
 }

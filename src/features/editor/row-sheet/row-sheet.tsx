@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement } from 'react';
 import { updateRowFields } from '@/data/actions/update-row-fields';
@@ -6,6 +6,7 @@ import { useComposition } from '@/data/workspace/use-query';
 import { useRunAction } from '@/data/workspace/use-run-action';
 import type { NumberFormatter } from '@/shared/format/number-formatter';
 import type { ComposedRow } from '@/shared/formulation/composition';
+import { getFormulaHref, getMaterialHref } from '@/shared/routes';
 import { IconButton } from '@/shared/ui/icon-button';
 import {
   ACCORD_EMBLEM,
@@ -39,19 +40,19 @@ export function RowSheet({ formulaId, itemId }: RowSheetProps): ReactElement {
   if (!row) return <NotFoundSheet subject="Row" />;
 
   const { item } = row;
-  const { emblem, subtitle, detailPath } = describeSource(row, formatter);
+  const { emblem, subtitle, detailHref } = describeSource(row, formatter);
   return (
     <Sheet
       title={row.name}
       subtitle={subtitle}
       leading={<IconTile emblem={emblem} size={44} />}
       trailing={
-        detailPath !== undefined && (
+        detailHref !== undefined && (
           <IconButton
             icon={Info}
             label={`About ${row.name}`}
             variant="muted"
-            onPress={() => router.replace(detailPath)}
+            onPress={() => router.replace(detailHref)}
           />
         )
       }
@@ -76,14 +77,14 @@ export function RowSheet({ formulaId, itemId }: RowSheetProps): ReactElement {
 function describeSource(
   { material, accord, specificGravity }: ComposedRow,
   { formatCount, formatFixed, formatNumber }: NumberFormatter,
-): { emblem: Emblem; subtitle: string; detailPath?: string } {
+): { emblem: Emblem; subtitle: string; detailHref?: Href } {
   if (material) {
     const { id, family, ceilingPercent } = material;
     const ceiling = ceilingPercent > 0 ? `ceiling ${formatNumber(ceilingPercent)}%` : 'not allowed';
     return {
       emblem: FAMILY_EMBLEMS[family],
       subtitle: ceilingPercent < 100 ? `${family} · ${ceiling}` : family,
-      detailPath: `/materials/${encodeURIComponent(id)}`,
+      detailHref: getMaterialHref(id),
     };
   }
   if (accord) {
@@ -91,7 +92,7 @@ function describeSource(
     return {
       emblem: ACCORD_EMBLEM,
       subtitle: `Accord · trial ${trialNumber} · ${formatCount(accord.neatMaterials.length, 'material')}`,
-      detailPath: `/formulas/${encodeURIComponent(id)}`,
+      detailHref: getFormulaHref(id),
     };
   }
   return { emblem: SOLVENT_EMBLEM, subtitle: `Solvent · SG ${formatFixed(specificGravity, 2)}` };

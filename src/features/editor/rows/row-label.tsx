@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { createContext, useContext, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '@/shared/theme/tokens';
@@ -5,7 +6,6 @@ import { Tag } from '@/shared/ui/tag';
 import { Text } from '@/shared/ui/text';
 import { Touchable } from '@/shared/ui/touchable';
 import { useFormatter } from '@/shared/use-formatter';
-import { openRowSheet } from '../formula-links';
 
 /** Each keystroke changes every row's share. A context renders that text again, and not its row. */
 export const SharesTextContext = createContext('');
@@ -31,7 +31,7 @@ export function RowLabel({
   return (
     <Touchable
       accessibilityHint="Opens the row's options"
-      onPress={() => openRowSheet(formulaId, itemId)}
+      onPress={() => router.push({ pathname: '/sheets/row', params: { formulaId, itemId } })}
       style={[styles.label, { minWidth: MIN_WIDTH * fontScale }]}
     >
       <View style={styles.title}>

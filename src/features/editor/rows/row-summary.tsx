@@ -1,13 +1,14 @@
+import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { getSheetHref } from '@/shared/routes';
 import { SPACING } from '@/shared/theme/tokens';
 import { TextButton } from '@/shared/ui/button';
 import { Row } from '@/shared/ui/layout';
 import { Text } from '@/shared/ui/text';
 import { useFormatter } from '@/shared/use-formatter';
-import { openSheet } from '../formula-links';
 import type { ListEntry } from './list-entries';
 
 interface RowSummaryProps {
@@ -42,7 +43,7 @@ export function RowSummary({ formulaId, entries, onShowEntry }: RowSummaryProps)
       <TextButton
         label="Export PDF"
         icon={FileText}
-        onPress={() => openSheet(formulaId, 'export')}
+        onPress={() => router.push(getSheetHref(formulaId, 'export'))}
       />
     </Row>
   );

@@ -1,12 +1,13 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { deleteMaterial, findMaterialDeletionObstacle } from '@/data/actions/delete-material';
 import { undeleteMaterial } from '@/data/actions/undelete-material';
 import { useLiveQuery } from '@/data/workspace/use-query';
 import { useRunAction } from '@/data/workspace/use-run-action';
 import type { Material } from '@/shared/formulation/records/material';
+import { getMaterialHref } from '@/shared/routes';
 import { Dialog } from '@/shared/ui/dialog';
 import { useShowToast } from '@/shared/ui/toast-context';
-import { openMaterial } from '../open-material';
 
 interface DeleteMaterialDialogProps {
   material: Material;
@@ -26,7 +27,7 @@ export function DeleteMaterialDialog({
 
   function showFormulas(): void {
     onClose();
-    openMaterial(id, '/formulas');
+    router.push(getMaterialHref(id, 'formulas'));
   }
 
   function confirmDeletion(): void {

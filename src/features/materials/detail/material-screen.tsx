@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import type { Material } from '@/shared/formulation/records/material';
+import { getMaterialHref } from '@/shared/routes';
 import { Button } from '@/shared/ui/button';
 import { Card, ListCard } from '@/shared/ui/card';
 import { goBack } from '@/shared/ui/go-back';
@@ -17,7 +18,6 @@ import { Section } from '@/shared/ui/section';
 import { Text } from '@/shared/ui/text';
 import { ChipGroup } from '../chip-group';
 import { MaterialChip } from '../material-chip';
-import { openMaterial } from '../open-material';
 import { useMaterial, useMaterials } from '../use-material';
 import { DeleteMaterialDialog } from './delete-material-dialog';
 import { MaterialHeading } from './material-heading';
@@ -36,7 +36,7 @@ export function MaterialScreen({ materialId }: { materialId: string }): ReactEle
     <IconButton
       icon={Pencil}
       label="Edit material"
-      onPress={() => openMaterial(materialId, '/edit')}
+      onPress={() => router.push(getMaterialHref(materialId, 'edit'))}
     />
   );
   return (
@@ -46,7 +46,7 @@ export function MaterialScreen({ materialId }: { materialId: string }): ReactEle
         <Button
           label="Add to a formula"
           icon={Plus}
-          onPress={() => openMaterial(materialId, '/add-to-formula')}
+          onPress={() => router.push(getMaterialHref(materialId, 'add-to-formula'))}
         />
       }
     >
@@ -67,7 +67,7 @@ export function MaterialScreen({ materialId }: { materialId: string }): ReactEle
         />
         {material.isCustom && (
           <ListRow
-            icon={Trash2}
+            icon={Trash}
             title="Delete material"
             color="danger"
             trailing={null}
@@ -99,7 +99,7 @@ function PairingSection({ pairingIds }: { pairingIds: string[] }): ReactElement 
           <MaterialChip
             key={pairing.id}
             material={pairing}
-            onPress={() => openMaterial(pairing.id)}
+            onPress={() => router.push(getMaterialHref(pairing.id))}
           />
         ))}
       </ChipGroup>

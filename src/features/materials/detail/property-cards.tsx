@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import type { ReactElement } from 'react';
 import type { Material } from '@/shared/formulation/records/material';
+import { getMaterialHref } from '@/shared/routes';
 import { TIER_COLOR_NAMES, type ColorName } from '@/shared/theme/colors';
 import { Banner } from '@/shared/ui/banner';
 import { Card } from '@/shared/ui/card';
@@ -9,7 +11,6 @@ import { Meter } from '@/shared/ui/meter';
 import { Stat } from '@/shared/ui/stat';
 import { Text } from '@/shared/ui/text';
 import { useFormatter } from '@/shared/use-formatter';
-import { openMaterial } from '../open-material';
 
 export function PropertyCards({ material }: { material: Material }): ReactElement {
   const { formatNumber, formatFixed } = useFormatter();
@@ -22,7 +23,10 @@ export function PropertyCards({ material }: { material: Material }): ReactElemen
           icon={CircleDashed}
           title="Estimated"
           message={`These are typical values for a ${defaultTier} material.`}
-          action={{ label: 'Review', onPress: () => openMaterial(material.id, '/edit') }}
+          action={{
+            label: 'Review',
+            onPress: () => router.push(getMaterialHref(material.id, 'edit')),
+          }}
         />
       )}
       <Card>

@@ -1,16 +1,17 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { SAFETY_TABLES } from '@/data/reference/safety-tables';
 import type { Constituent, Material } from '@/shared/formulation/records/material';
 import { describeLimit, SCREENING_NOTICE } from '@/shared/formulation/safety/describe-safety';
 import { isMaterialChecked } from '@/shared/formulation/safety/material-links';
 import { getStandardLimit } from '@/shared/formulation/safety/safety-limits';
+import { getMaterialHref } from '@/shared/routes';
 import { ListCard } from '@/shared/ui/card';
 import { ListRow } from '@/shared/ui/list-row';
 import { Section } from '@/shared/ui/section';
 import { Text } from '@/shared/ui/text';
 import { useFormatter } from '@/shared/use-formatter';
 import { NotCheckedBanner } from '../not-checked-banner';
-import { openMaterial } from '../open-material';
 import { OwnStandards } from '../own-standards';
 
 export function SafetySection({ material }: { material: Material }): ReactElement {
@@ -20,7 +21,7 @@ export function SafetySection({ material }: { material: Material }): ReactElemen
   return (
     <Section title="Safety">
       {!isMaterialChecked(material) && (
-        <NotCheckedBanner onFix={() => openMaterial(material.id, '/edit')} />
+        <NotCheckedBanner onFix={() => router.push(getMaterialHref(material.id, 'edit'))} />
       )}
       <OwnStandards
         casNumber={material.casNumber}

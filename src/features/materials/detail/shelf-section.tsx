@@ -1,13 +1,14 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { selectMaterialUsageCount } from '@/data/repositories/usage-repository';
 import { useFormatMoney } from '@/data/workspace/use-format-money';
 import { useFocusedQuery } from '@/data/workspace/use-query';
 import { SOLVENT_PROPERTIES } from '@/shared/formulation/vocabulary';
+import { getMaterialHref } from '@/shared/routes';
 import { ListCard } from '@/shared/ui/card';
 import { ListRow } from '@/shared/ui/list-row';
 import { Section } from '@/shared/ui/section';
 import { useFormatter } from '@/shared/use-formatter';
-import { openMaterial } from '../open-material';
 import { useInventoryEntry } from '../use-material';
 
 export function ShelfSection({ materialId }: { materialId: string }): ReactElement {
@@ -38,12 +39,20 @@ export function ShelfSection({ materialId }: { materialId: string }): ReactEleme
     <Section title="My shelf">
       <ListCard>
         {rows.map((row) => (
-          <ListRow key={row.title} {...row} onPress={() => openMaterial(materialId, '/shelf')} />
+          <ListRow
+            key={row.title}
+            {...row}
+            onPress={() => router.push(getMaterialHref(materialId, 'shelf'))}
+          />
         ))}
         <ListRow
           title="Used in"
           value={usageCount === 0 ? 'No formulas' : formatCount(usageCount, 'formula')}
-          onPress={usageCount === 0 ? undefined : () => openMaterial(materialId, '/formulas')}
+          onPress={
+            usageCount === 0
+              ? undefined
+              : () => router.push(getMaterialHref(materialId, 'formulas'))
+          }
         />
       </ListCard>
     </Section>

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useRequest } from '@/data/requests/use-request';
 import { isValidCasNumber, normalizeCasNumber } from '@/shared/formulation/cas-number';
 import { createEstimatedMaterial, type Material } from '@/shared/formulation/records/material';
+import { getMaterialHref } from '@/shared/routes';
 import { useServices } from '@/shared/services';
 import { goBack } from '@/shared/ui/go-back';
 import { useMaterial } from '../use-material';
@@ -36,7 +37,7 @@ export function NewMaterialScreen({
       goBack();
       request.onCreate(material);
     } else {
-      router.replace({ pathname: '/materials/[materialId]', params: { materialId: material.id } });
+      router.replace(getMaterialHref(material.id));
     }
   }
 

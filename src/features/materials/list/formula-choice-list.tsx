@@ -7,6 +7,7 @@ import {
   type FormulaChoiceCriteria,
 } from '@/data/repositories/formula-choice-repository';
 import { useFocusedQuery } from '@/data/workspace/use-query';
+import { formatTrialLabel } from '@/shared/format/format-formula-names';
 import { EmptyState } from '@/shared/ui/empty-state';
 import { ACCORD_EMBLEM, type Emblem } from '@/shared/ui/icon-tile';
 import { useFormatter } from '@/shared/use-formatter';
@@ -45,7 +46,7 @@ export function FormulaChoiceList({
         <CatalogRow
           emblem={formula.isAccord ? ACCORD_EMBLEM : FORMULA_EMBLEM}
           title={formula.name}
-          subtitle={`${formula.isAccord ? 'Accord · ' : ''}Trial ${formula.trialNumber} · ${formatCount(formula.itemCount, 'row')}`}
+          subtitle={`${formula.isAccord ? 'Accord · ' : ''}${formatTrialLabel(formula)} · ${formatCount(formula.itemCount, 'row')}`}
           {...getRowState(formula)}
         />
       )}

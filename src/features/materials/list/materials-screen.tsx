@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
-import Import from 'lucide-react-native/icons/import';
+import Download from 'lucide-react-native/icons/download';
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
+import { getMaterialHref } from '@/shared/routes';
 import { TabHeader } from '@/shared/ui/header';
 import { IconButton } from '@/shared/ui/icon-button';
 import { Row } from '@/shared/ui/layout';
 import { Screen } from '@/shared/ui/screen';
 import { SearchField } from '@/shared/ui/search-field';
-import { openMaterial } from '../open-material';
 import { MaterialRow } from './catalog-row';
 import { FilterChips, type ChipFilter } from './filter-chips';
 import { ListControls } from './list-controls';
@@ -39,7 +39,10 @@ export function MaterialsScreen(): ReactElement {
         items={materials}
         searchKey={JSON.stringify(filter)}
         renderRow={(material) => (
-          <MaterialRow material={material} onPress={() => openMaterial(material.id)} />
+          <MaterialRow
+            material={material}
+            onPress={() => router.push(getMaterialHref(material.id))}
+          />
         )}
         ListEmptyComponent={
           <NoMatchingMaterials
@@ -56,7 +59,7 @@ export function MaterialsScreen(): ReactElement {
 function HeaderActions(): ReactElement {
   return (
     <Row gap="xs">
-      <IconButton icon={Import} label="Import materials" onPress={() => router.push('/import')} />
+      <IconButton icon={Download} label="Import materials" onPress={() => router.push('/import')} />
       <IconButton
         icon={Share}
         label="Export materials"

@@ -5,6 +5,7 @@ import { selectMaterialUsages } from '@/data/repositories/usage-repository';
 import { useFocusedQuery } from '@/data/workspace/use-query';
 import { useRunAction } from '@/data/workspace/use-run-action';
 import type { Material } from '@/shared/formulation/records/material';
+import { getFormulaHref } from '@/shared/routes';
 import { Button } from '@/shared/ui/button';
 import { EmptyState } from '@/shared/ui/empty-state';
 import { BackHeader } from '@/shared/ui/header';
@@ -27,7 +28,7 @@ export function AddToFormulaScreen({ material }: { material: Material }): ReactE
   function addToFormula(formulaId: string): boolean {
     if (!runAction(addRows, formulaId, [getMaterialSource(material)]).isSaved) return false;
     showToast({ message: `Added ${material.name}` });
-    router.replace({ pathname: '/formulas/[formulaId]', params: { formulaId } });
+    router.replace(getFormulaHref(formulaId));
     return true;
   }
 

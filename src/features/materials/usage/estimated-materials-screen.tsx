@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useComposition } from '@/data/workspace/use-query';
 import { getEstimatedMaterials } from '@/shared/formulation/estimated-materials';
+import { getMaterialHref } from '@/shared/routes';
 import { Button } from '@/shared/ui/button';
 import { EmptyState } from '@/shared/ui/empty-state';
 import { goBack } from '@/shared/ui/go-back';
@@ -12,7 +14,6 @@ import { Text } from '@/shared/ui/text';
 import { MaterialRow } from '../list/catalog-row';
 import { ListControls } from '../list/list-controls';
 import { ResultList } from '../list/result-list';
-import { openMaterial } from '../open-material';
 
 export function EstimatedMaterialsScreen({ formulaId }: { formulaId: string }): ReactElement {
   const composition = useComposition(formulaId);
@@ -32,7 +33,10 @@ export function EstimatedMaterialsScreen({ formulaId }: { formulaId: string }): 
       <ResultList
         items={materials}
         renderRow={(material) => (
-          <MaterialRow material={material} onPress={() => openMaterial(material.id, '/edit')} />
+          <MaterialRow
+            material={material}
+            onPress={() => router.push(getMaterialHref(material.id, 'edit'))}
+          />
         )}
         ListEmptyComponent={
           <EmptyState

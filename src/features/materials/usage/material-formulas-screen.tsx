@@ -3,14 +3,15 @@ import FlaskRound from 'lucide-react-native/icons/flask-round';
 import type { ReactElement } from 'react';
 import { selectMaterialUsages } from '@/data/repositories/usage-repository';
 import { useFocusedQuery } from '@/data/workspace/use-query';
+import { formatTrialLabel } from '@/shared/format/format-formula-names';
 import type { Material } from '@/shared/formulation/records/material';
+import { getFormulaHref, getMaterialHref } from '@/shared/routes';
 import { Button } from '@/shared/ui/button';
 import { EmptyState } from '@/shared/ui/empty-state';
 import { BackHeader } from '@/shared/ui/header';
 import { ListRow } from '@/shared/ui/list-row';
 import { Screen } from '@/shared/ui/screen';
 import { ResultList } from '../list/result-list';
-import { openMaterial } from '../open-material';
 
 export function MaterialFormulasScreen({ material }: { material: Material }): ReactElement {
   const usages = useFocusedQuery(({ database }) => selectMaterialUsages(database, material.id));
@@ -18,13 +19,11 @@ export function MaterialFormulasScreen({ material }: { material: Material }): Re
     <Screen isScrollable={false} header={<BackHeader title={`Formulas with ${material.name}`} />}>
       <ResultList
         items={usages}
-        renderRow={({ id, name, trialNumber }) => (
+        renderRow={(formula) => (
           <ListRow
-            title={name}
-            value={`Trial ${trialNumber}`}
-            onPress={() =>
-              router.push({ pathname: '/formulas/[formulaId]', params: { formulaId: id } })
-            }
+            title={formula.name}
+            value={formatTrialLabel(formula)}
+            onPress={() => router.push(getFormulaHref(formula.id))}
           />
         )}
         ListEmptyComponent={
@@ -35,7 +34,7 @@ export function MaterialFormulasScreen({ material }: { material: Material }): Re
           >
             <Button
               label="Add to a formula"
-              onPress={() => openMaterial(material.id, '/add-to-formula')}
+              onPress={() => router.push(getMaterialHref(material.id, 'add-to-formula'))}
             />
           </EmptyState>
         }
