@@ -72,14 +72,13 @@ const FORMULAS: Formula[] = [
   buildFormula(
     'fig-2',
     createRows(
-      ['bergamot-fcf', 18],
+      ['bergamot-fcf', 26],
       ['pink-pepper', 3, { dilutionPercent: 10 }],
       ['stemone', 5],
-      ['clove-bud', 4],
-      ['hedione', 30],
-      ['iso-e-super', 28],
+      ['clove-bud', 7],
+      ['hedione', 25],
+      ['iso-e-super', 16],
       ['cedarwood-virginia', 8],
-      ['ambroxan', 4],
     ),
     { ...FIG, trialNumber: 2, parentId: 'fig-1' },
   ),

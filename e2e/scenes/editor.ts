@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { pressButton } from '../support/press-button';
 import type { Scene } from '../support/scene';
 
 const FIG_URL = '/formulas/fig-3?workspace=sample';
@@ -6,7 +7,7 @@ const AMBRE_URL = '/formulas/ambre?workspace=sample';
 const LONG_URL = '/formulas/long-17?workspace=stress';
 
 async function pressButtons(page: Page, ...names: RegExp[]) {
-  for (const name of names) await page.getByRole('button', { name }).click();
+  for (const name of names) await pressButton(page, name);
 }
 
 async function scrollToEnd(page: Page) {

@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
+import { pressButton } from '../support/press-button';
 import type { Scene } from '../support/scene';
 
 const SEARCH_LABEL = 'Name, CAS or smell';
 
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name }).click();
 const fillField = (page: Page, name: string, text: string) =>
   page.getByRole('textbox', { name, exact: true }).fill(text);
 const scrollTo = (page: Page, text: string) =>
@@ -18,10 +17,7 @@ function createPickerScene(name: string, prepare: (page: Page) => Promise<unknow
     name: `materials-picker-${name}`,
     url: '/formulas/fig-3?workspace=sample',
     async prepare(page) {
-      await page
-        .getByRole('button', { name: /^Add material/ })
-        .first()
-        .click();
+      await pressButton(page, 'Add material');
       await prepare(page);
     },
   };

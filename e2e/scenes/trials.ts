@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { addDays, format } from 'date-fns';
+import { pressButton } from '../support/press-button';
 import type { Scene } from '../support/scene';
 
 const getSampleUrl = (formulaId: string, screenName: string) =>
@@ -7,8 +8,6 @@ const getSampleUrl = (formulaId: string, screenName: string) =>
 const getStressUrl = (formulaId: string, screenName: string) =>
   `/formulas/${formulaId}/${screenName}?workspace=stress`;
 
-const clickButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name }).click();
 const scrollToText = (page: Page, text: string) =>
   page.getByText(text, { exact: true }).evaluate((element) => element.scrollIntoView());
 
@@ -31,9 +30,9 @@ export const scenes: Scene[] = [
   { name: 'compare-default', url: getSampleUrl('fig-3', 'compare') },
   {
     name: 'compare-unchanged-open',
-    url: getSampleUrl('fig-2', 'compare'),
+    url: getSampleUrl('fig-3', 'compare'),
     async prepare(page) {
-      await clickButton(page, /unchanged/);
+      await pressButton(page, /unchanged/);
       await scrollToText(page, 'B − A, points');
     },
   },
@@ -50,7 +49,7 @@ export const scenes: Scene[] = [
   {
     name: 'compare-choose-trial',
     url: getStressUrl('long-30', 'compare'),
-    prepare: (page) => clickButton(page, /^A:/),
+    prepare: (page) => pressButton(page, /^A:/),
   },
   { name: 'compare-long-names', url: getStressUrl('long-30', 'compare') },
   { name: 'compare-one-trial', url: getSampleUrl('cologne', 'compare') },
@@ -64,9 +63,9 @@ export const scenes: Scene[] = [
     name: 'evaluations-scheduled',
     url: getStressUrl('long-30', 'evaluations'),
     async prepare(page) {
-      await clickButton(page, /^Start maceration\./);
+      await pressButton(page, /^Start maceration\./);
       await page.getByLabel('Start date').fill(format(addDays(new Date(), 5), 'yyyy-MM-dd'));
-      await clickButton(page, /^Start maceration$/);
+      await pressButton(page, /^Start maceration$/);
     },
   },
   {
@@ -81,18 +80,18 @@ export const scenes: Scene[] = [
   {
     name: 'maceration-start',
     url: getSampleUrl('fig-1', 'evaluations'),
-    prepare: (page) => clickButton(page, /^Start maceration/),
+    prepare: (page) => pressButton(page, /^Start maceration/),
   },
   {
     name: 'maceration-edit',
     url: getSampleUrl('fig-3', 'evaluations'),
-    prepare: (page) => clickButton(page, /^Edit maceration/),
+    prepare: (page) => pressButton(page, /^Edit maceration/),
   },
   {
     name: 'maceration-invalid',
     url: getSampleUrl('fig-3', 'evaluations'),
     async prepare(page) {
-      await clickButton(page, /^Edit maceration/);
+      await pressButton(page, /^Edit maceration/);
       await page.getByLabel('Length').fill('120');
     },
   },
