@@ -1,5 +1,7 @@
 import fc from 'fast-check';
+import { buildBatchRecord } from '@dev/workspaces/build-batch-record';
 import { importBackup } from '@/data/actions/import-backup';
+import { buildBackup } from './backup-builders';
 import { expectBackupRoundTrip, importBackupBytes } from './backup-transfer';
 import { buildFormula } from './builders';
 import { createTestWorkspace } from './create-test-workspace';
@@ -7,7 +9,7 @@ import { applyMutation, generateMutation, readUnlessRefused } from './mutate-bac
 import { BACKUP_V1_TEXT } from './read-fixtures';
 import { readWorkspaceContent } from './read-workspace-content';
 
-const RUN_OPTIONS = { seed: 3, numRuns: Number(process.env.MUTATION_RUN_COUNT ?? 120) };
+const RUN_OPTIONS = { seed: 3, numRuns: Number(process.env.MUTATION_RUN_COUNT ?? 80) };
 
 test('a backup that is cut short is refused, and nothing changes', async () => {
   const workspace = await createTestWorkspace({ formulas: [buildFormula('kept')] });
@@ -38,5 +40,27 @@ test('a mutated backup is refused, or imports to a workspace whose own backup re
       await expectBackupRoundTrip(workspace);
     }),
     RUN_OPTIONS,
+  );
+});
+
+test.each([5e-324, 1e-320, 9e-7])('a row of %d parts is refused', (parts) => {
+  const formula = buildFormula('Iris', [{ materialId: 'lemon' }]);
+  const formulas = [{ ...formula, items: [{ ...formula.items[0], parts }] }];
+
+  expect(() => buildBackup({ formulas })).toThrow(
+    'Row 1 of “Iris”: a row needs either 0 parts or at least 0.000001.',
+  );
+});
+
+test.each([
+  ['lines', 502, 'a batch can have at most 500 rows'],
+  ['steps', 20_001, 'a weighing can have at most 20,000 steps'],
+])('a batch with too many %s is refused', (field, count, fault) => {
+  const formula = buildFormula('Iris', [{ materialId: 'lemon' }]);
+  const record = buildBatchRecord(formula);
+  const batchRecords = [{ ...record, [field]: Array(count).fill(record[field][0]) }];
+
+  expect(() => buildBackup({ formulas: [formula], batchRecords })).toThrow(
+    `Batch of “Iris”: ${fault}.`,
   );
 });

@@ -7,6 +7,7 @@ import {
 } from '@/shared/formulation/records/inventory-entry';
 import { materialSchema, type Material } from '@/shared/formulation/records/material';
 import { parseRecord } from '@/shared/formulation/records/parse-record';
+import { RefusalError } from '@/shared/refusal-error';
 import { selectFormulaCounts, upsertFormula } from '../repositories/formula-repository';
 import { upsertInventoryEntry } from '../repositories/inventory-repository';
 import { upsertMaterial } from '../repositories/material-repository';
@@ -66,6 +67,11 @@ function* writeRecords(
   const materialsById = new Map(state.materialsById);
   const inventoryByMaterialId = new Map(state.inventoryByMaterialId);
 
+  const assertMaterialExists = (materialId: string): void => {
+    if (!materialsById.has(materialId))
+      throw new RefusalError('A material of this import has been deleted');
+  };
+
   for (const [index, record] of materials.entries()) {
     const material = parseRecord(materialSchema, record);
     upsertMaterial(state.database, material);
@@ -73,6 +79,7 @@ function* writeRecords(
     yield index / recordCount;
   }
   for (const [index, record] of inventory.entries()) {
+    assertMaterialExists(record.materialId);
     const stored = inventoryByMaterialId.get(record.materialId);
     const entry = parseRecord(inventoryEntrySchema, fillUnknownFields(stored, record));
     upsertInventoryEntry(state.database, entry);
@@ -81,6 +88,7 @@ function* writeRecords(
   }
   for (const [index, formula] of formulas.entries()) {
     const items = formula.items.map((item) => parseRecord(formulaItemSchema, item));
+    for (const item of items) if ('materialId' in item) assertMaterialExists(item.materialId);
     upsertFormula(state.database, { ...parseRecord(formulaHeaderSchema, formula), items });
     yield (materials.length + inventory.length + index) / recordCount;
   }

@@ -42,12 +42,19 @@ function prepareDatabase(database: Database, migrations: readonly string[]): voi
   if (version > migrations.length) {
     throw new NewerDatabaseError(`user_version ${version} is above ${migrations.length}`);
   }
-  database.execute(
-    'PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL',
-  );
-  if (version === migrations.length) return;
+  database.execute('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+  if (version < migrations.length) migrateDatabase(database, migrations, version);
+  database.execute('PRAGMA foreign_keys = ON');
+}
+
+/** With foreign keys on, a migration that rebuilds a table would cascade its DROP to every child row. */
+function migrateDatabase(database: Database, migrations: readonly string[], version: number): void {
+  database.execute('PRAGMA foreign_keys = OFF');
   runTransaction(database, () => {
     for (const migration of migrations.slice(version)) database.execute(migration);
+    if (database.getFirst('PRAGMA foreign_key_check')) {
+      throw new Error(`foreign_key_check failed after migrating from user_version ${version}`);
+    }
     database.execute(`PRAGMA user_version = ${migrations.length}`);
   });
 }

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { buildComposition, buildFormula } from '@test/builders';
+import { buildAccordChain, buildComposition, buildFormula } from '@test/builders';
 import { editorCaseArbitrary, PROPERTY_OPTIONS } from '@test/editor-arbitraries';
 import { expandAccord } from './expand-accord';
 import type { Formula } from './records/formula';
@@ -39,10 +39,7 @@ test('turns the diluent of a diluted accord into a solvent row', () => {
 });
 
 test('merges the rows of accords that reuse one another at every level', () => {
-  const formulas = Array.from({ length: 8 }, (_, level) => {
-    const row = level === 7 ? { materialId: 'hedione' } : { accordFormulaId: `level-${level + 1}` };
-    return buildFormula(`level-${level}`, Array(50).fill(row));
-  });
+  const formulas = buildAccordChain(7, 50);
   expect(expandRow({ accordFormulaId: 'level-0', parts: 10 }, formulas)).toMatchObject([
     { materialId: 'hedione', parts: 10 },
   ]);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SIZE_LIMITS } from '../size-limits';
 import { SOLVENTS, TIERS } from '../vocabulary';
 import {
   createNameSchema,
@@ -12,6 +13,9 @@ import { stockGramsSchema } from './inventory-entry';
 import { MATERIAL_NAME_MAX_LENGTH } from './material';
 
 const MAX_GRAMS = 1_000_000;
+const MAX_LINE_COUNT = SIZE_LIMITS.rowsPerFormula + 1;
+// Every step is replayed each time the record is shown.
+const MAX_STEP_COUNT = 20_000;
 // A scale factor divides by the target; this minimum keeps the quotient finite.
 const MIN_TARGET_GRAMS = 1e-30;
 
@@ -89,6 +93,8 @@ export const batchRecordSchema = z
     /** What finishing took from stock. */
     deductions: z.array(z.object({ materialId: idSchema, grams: stockGramsSchema })),
   })
+  .refine(({ lines }) => lines.length <= MAX_LINE_COUNT, 'A batch can have at most 500 rows')
+  .refine(({ steps }) => steps.length <= MAX_STEP_COUNT, 'A weighing can have at most 20,000 steps')
   .refine(
     ({ lines, steps }) => steps.every((step) => step.lineIndex < lines.length),
     'A weighing step names a row that the batch does not have',

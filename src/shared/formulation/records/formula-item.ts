@@ -18,6 +18,9 @@ export type ItemSource =
 
 export type FormulaItem = ItemFields & ItemSource;
 
+/** Parts are stored to millionths. Grams per part would overflow for a far smaller total. */
+const MIN_POSITIVE_PARTS = 0.000001;
+
 export const partsSchema = createRangeSchema(0, SIZE_LIMITS.partsPerRow);
 
 export const formulaItemSchema = z
@@ -36,6 +39,10 @@ export const formulaItemSchema = z
   .transform((input, context): FormulaItem => {
     const { id, formulaId, parts, locked, dilutionPercent, diluent } = input;
     const { materialId, tier, accordFormulaId, solvent } = input;
+    if (parts > 0 && parts < MIN_POSITIVE_PARTS) {
+      context.addIssue('A row needs either 0 parts or at least 0.000001');
+      return z.NEVER;
+    }
     // The common case is one literal: a backup has up to 300,000 rows, and a spread is slow.
     if (materialId && tier && !accordFormulaId && !solvent) {
       return { id, formulaId, parts, locked, dilutionPercent, diluent, materialId, tier };
