@@ -1,4 +1,5 @@
-import { format, parseISO } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import type { DatePickerProps } from '@/shared/services';
 import { RADIUS } from '@/shared/theme/tokens';
@@ -11,7 +12,7 @@ export function BrowserDatePicker({ label, value, onChange }: DatePickerProps): 
     <input
       type="date"
       aria-label={label}
-      value={format(value, 'yyyy-MM-dd')}
+      value={lightFormat(value, 'yyyy-MM-dd')}
       onChange={({ target }) => target.value && onChange(parseISO(target.value))}
       style={{
         font: `15px ${TYPOGRAPHY.bodyMedium.fontFamily}`,

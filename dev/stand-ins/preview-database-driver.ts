@@ -11,7 +11,7 @@ export async function createPreviewDatabaseDriver(
   parameters: URLSearchParams,
 ): Promise<DatabaseDriver> {
   const start = performance.now();
-  const driver = createSqlJsDriver(await initSqlJs());
+  const driver = createSqlJsDriver(await initSqlJs(), (load) => measureStandIn('load-file', load));
   performance.measure('stand-in:load-sql-js', { start });
 
   const workspaceName = parameters.get('workspace');

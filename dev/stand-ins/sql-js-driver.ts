@@ -8,7 +8,10 @@ export interface SqlJsDriver extends DatabaseDriver {
 }
 
 /** A driver whose files are in memory. All connections to one file share one sql.js handle. */
-export function createSqlJsDriver(sqlJs: SqlJsStatic): SqlJsDriver {
+export function createSqlJsDriver(
+  sqlJs: SqlJsStatic,
+  measureLoad: (load: () => SqlJsDatabase) => SqlJsDatabase = (load) => load(),
+): SqlJsDriver {
   /** A file stays as bytes until its first statement. */
   const files = new Map<string, SqlJsDatabase | Uint8Array>();
 
@@ -21,7 +24,7 @@ export function createSqlJsDriver(sqlJs: SqlJsStatic): SqlJsDriver {
   function getHandle(fileName: string): SqlJsDatabase {
     const file = requireFile(fileName);
     if (file instanceof sqlJs.Database) return file;
-    const handle = new sqlJs.Database(file.slice());
+    const handle = measureLoad(() => new sqlJs.Database(file.slice()));
     // Throws for a file that is not a database, which export() could not turn back into bytes.
     handle.exec('PRAGMA user_version');
     files.set(fileName, handle);

@@ -1,4 +1,6 @@
-import { format, subDays, subHours } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
+import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
 import type { BatchRecord } from '@/shared/formulation/records/batch-record';
 import type { Formula } from '@/shared/formulation/records/formula';
 import type { FormulaItem } from '@/shared/formulation/records/formula-item';
@@ -174,7 +176,8 @@ function createBatchRecords(now: Date): BatchRecord[] {
 }
 
 export function createSampleWorkspace(now: Date): WorkspaceRecords {
-  const formatDaysAgo = (dayCount: number): string => format(subDays(now, dayCount), 'yyyy-MM-dd');
+  const formatDaysAgo = (dayCount: number): string =>
+    lightFormat(subDays(now, dayCount), 'yyyy-MM-dd');
   return {
     materials: MATERIALS,
     formulas: FORMULAS.map((formula, index) => ({

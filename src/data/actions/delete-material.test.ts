@@ -44,7 +44,9 @@ test('leaves materials that a backup reads back unchanged', async () => {
   const workspace = await createTestWorkspace(records);
   deleteMaterial(workspace, 'calone');
   const { database } = workspace.store.getState();
-  const backup = readBackup(writeBackup(database, workspace.services.getCurrentTime()));
+  const backup = readBackup(
+    new TextDecoder().decode(writeBackup(database, workspace.services.getCurrentTime())),
+  );
   expect(backup.materials).toEqual(selectCustomMaterials(database));
 });
 

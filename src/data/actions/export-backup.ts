@@ -9,7 +9,7 @@ import type { Workspace } from '../workspace/workspace';
 export function createBackupFile({ services, store, mutex }: Workspace): Promise<ExportFile> {
   return mutex.runExclusive(async () => {
     const now = services.getCurrentTime();
-    const content = new TextEncoder().encode(writeBackup(store.getState().database, now));
+    const content = writeBackup(store.getState().database, now);
     assertWithinLimit('backupBytes', content.length);
     const name = `Mouillette backup ${lightFormat(now, 'yyyy-MM-dd')}.json`;
     return { name, mimeType: 'application/json', content };

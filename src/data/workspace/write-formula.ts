@@ -16,10 +16,13 @@ import type { WorkspaceState } from './workspace';
  */
 export function writeFormula(state: WorkspaceState, formula: Formula, previous?: Formula): void {
   assertWithinLimit('rowsPerFormula', formula.items.length);
+  const storedItems = new Set(previous?.items);
   const validFormula: Formula = {
     ...parseRecord(formulaHeaderSchema, formula),
     items: formula.items.map((item) =>
-      parseRecord(formulaItemSchema, { ...item, formulaId: formula.id }),
+      storedItems.has(item)
+        ? item
+        : parseRecord(formulaItemSchema, { ...item, formulaId: formula.id }),
     ),
   };
   const { accordDepth } = composeFormula(validFormula, createCatalog(state));

@@ -60,7 +60,6 @@ export function FormulasScreen({ reminder }: { reminder: ReactNode }): ReactElem
       <VirtualList
         ref={listRef}
         data={entries}
-        keyExtractor={(entry) => entry.formulaId}
         getItemType={(entry) => entry.kind}
         renderItem={({ item }) =>
           item.kind === 'family' ? (

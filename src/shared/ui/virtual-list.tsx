@@ -4,6 +4,8 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { SPACING } from '../theme/tokens';
 import { ScreenScrollView } from './screen';
 
+/** In points beyond the viewport. A keystroke renders every mounted row, so few are kept. */
+const DRAW_DISTANCE = 120;
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
 /** A recycled list with the screen's margins, for `<Screen isScrollable={false}>`. */
@@ -12,6 +14,7 @@ export function VirtualList<Item>(
 ): ReactElement {
   return (
     <FlashList
+      drawDistance={DRAW_DISTANCE}
       renderScrollComponent={ScreenScrollView}
       contentContainerStyle={styles.content}
       // The default anchors the first visible item, which hides an item inserted above it.

@@ -18,6 +18,7 @@ export interface RowEntry {
 }
 
 export type ListEntry =
+  | { type: 'overview'; key: string }
   | { type: 'section'; key: string; title: SectionTitle; tier: Tier | undefined }
   | RowEntry
   | { type: 'component'; key: string; component: RowComponent; isLast: boolean };
@@ -56,7 +57,7 @@ export function createListEntries(
     ];
   }
 
-  return SECTION_TITLES.flatMap((title): ListEntry[] => {
+  const sectionEntries = SECTION_TITLES.flatMap((title): ListEntry[] => {
     const rows = composition.rows.filter((row) => getSectionTitle(row) === title);
     if (rows.length === 0) return [];
     const tier = TIERS.find((candidate) => candidate === title);
@@ -65,6 +66,8 @@ export function createListEntries(
       ...rows.flatMap(createRowEntries),
     ];
   });
+  // An entry and not the list's header, because the list mounts a full screen of rows below a header.
+  return [{ type: 'overview', key: 'overview' }, ...sectionEntries];
 }
 
 function getSectionTitle({ item }: ComposedRow): SectionTitle {

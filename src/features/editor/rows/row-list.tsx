@@ -13,9 +13,6 @@ import { createListEntries, type ListEntry } from './list-entries';
 import { RowSummary } from './row-summary';
 import { useRowFocus } from './use-row-focus';
 
-/** In points beyond the viewport. Every mounted row adds to the cost of a keystroke. */
-const DRAW_DISTANCE = 180;
-
 interface RowListProps {
   composition: Composition;
   header: ReactElement;
@@ -35,9 +32,20 @@ export function RowList({ composition, header, footer }: RowListProps): ReactEle
 
   function renderEntry({ item: entry, index }: { item: ListEntry; index: number }): ReactElement {
     switch (entry.type) {
+      case 'overview':
+        return (
+          <>
+            {header}
+            <RowSummary
+              formulaId={composition.formula.id}
+              entries={entries}
+              onShowEntry={(index) => listRef.current?.scrollToIndex({ index, viewPosition: 0.5 })}
+            />
+          </>
+        );
       case 'section':
         return (
-          <View style={[styles.section, index === 0 && styles.firstSection]}>
+          <View style={[styles.section, index === 1 && styles.firstSection]}>
             <SectionHeader title={entry.title} leading={<TierDot tier={entry.tier} />} />
           </View>
         );
@@ -59,25 +67,18 @@ export function RowList({ composition, header, footer }: RowListProps): ReactEle
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}
       renderItem={renderEntry}
-      drawDistance={DRAW_DISTANCE}
       keyboardDismissMode="interactive"
-      ListHeaderComponent={
+      ListFooterComponent={
         <>
-          {header}
-          <RowSummary
-            formulaId={composition.formula.id}
-            entries={entries}
-            onShowEntry={(index) => listRef.current?.scrollToIndex({ index, viewPosition: 0.5 })}
-          />
+          {composition.rows.length === 0 && (
+            <EmptyState
+              title="No materials yet"
+              message="Add several at once, then type their parts one after another."
+            />
+          )}
+          {footer}
         </>
       }
-      ListEmptyComponent={
-        <EmptyState
-          title="No materials yet"
-          message="Add several at once, then type their parts one after another."
-        />
-      }
-      ListFooterComponent={footer}
     />
   );
 }

@@ -3,9 +3,6 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { CardSegment } from '@/shared/ui/card';
 import { VirtualList } from '@/shared/ui/virtual-list';
 
-/** In points. Every keystroke renders all mounted rows, so few are kept beyond the screen. */
-const DRAW_DISTANCE = 120;
-
 interface ResultListProps<Item> extends Pick<
   FlashListProps<Item>,
   'ListHeaderComponent' | 'ListEmptyComponent' | 'ListFooterComponent' | 'onEndReached'
@@ -34,7 +31,6 @@ export function ResultList<Item>({
     <VirtualList
       ref={listRef}
       data={items}
-      drawDistance={DRAW_DISTANCE}
       keyboardDismissMode="on-drag"
       renderItem={({ item, index }) => (
         <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
