@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
-import { FORUM_POST, pressButton, reviewText } from './support/import-samples';
+import { FORUM_POST, reviewText } from './support/import-samples';
+import { pressButton } from './support/press-button';
 import { test } from './support/test';
 
 test('pastes a formula, resolves a problem and opens it on the Bench', async ({ page }) => {

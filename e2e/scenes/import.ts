@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { chooseFile, FORUM_POST, pressButton, reviewText } from '../support/import-samples';
+import { chooseFile, FORUM_POST, reviewText } from '../support/import-samples';
+import { pressButton } from '../support/press-button';
 import type { Scene } from '../support/scene';
 
 const MANY_PROBLEMS = `A very long name for a first attempt at a summer cologne

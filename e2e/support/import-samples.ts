@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { pressButton } from './press-button';
 
 export const FORUM_POST = `Green cologne
 
@@ -13,10 +14,6 @@ Rose oxide - traces
 Base:
 Ambroxan 10% in ethanol 60
 DPG 200`;
-
-export async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name }).filter({ visible: true }).first().click();
-}
 
 export async function reviewText(page: Page, text: string) {
   await page.getByLabel('Text to import').fill(text);

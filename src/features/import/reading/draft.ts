@@ -4,7 +4,7 @@ import type { PartsBasis, Solvent, Tier } from '@/shared/formulation/vocabulary'
 import type { TableColumn } from './raw-import';
 import type { Unit } from './units';
 
-// The import with its numbers settled, before matching and before the user's decisions.
+// The import with its numbers resolved, before matching and before the user's decisions.
 
 export interface DraftRow {
   key: string;
@@ -55,6 +55,6 @@ export interface Draft {
   materials: DraftMaterial[];
   columns?: TableColumn[];
   areColumnsInferred?: boolean;
-  /** The first number, such as "1,000", that nothing in the source settles. */
+  /** The first number, such as "1,000", that nothing in the source resolves. */
   ambiguousText?: string;
 }

@@ -8,15 +8,18 @@ type Dilution = Pick<RawRow, 'dilutionText' | 'diluentText'>;
 /** `text` is what is left of the input. */
 type Extraction = Dilution & { text: string };
 
+/** A solvent's name and its optional grade, as in "ethanol 96%". */
 const DILUENT_SOURCE = String.raw`(?:${SOLVENT_SOURCE}|${UNSUPPORTED_DILUENT_SOURCE})(?: ?9\d ?[%°])?(?![a-z])\.?`;
 const PREFIX_SOURCE = String.raw`@|\bat\b|\bdil(?:ution|uted|\.)?(?: to| at|:)?`;
 const SUFFIX_SOURCE = String.raw`(?:dil(?:ution|uted)?|sol(?:ution|n)?|w\/w)(?![a-z])\.?`;
 
+/** Groups: prefix, number, suffix, preposition, known diluent, any other diluent after "in". */
 const PERCENT_PHRASE_PATTERN = new RegExp(
   String.raw`(${PREFIX_SOURCE})? ?(?<![\d.,<>])(${NUMBER_SOURCE}) ?%(?: ?(${SUFFIX_SOURCE}))?` +
     String.raw`(?:[ ,/)(]{0,3}((?:in|en|dans) )?(${DILUENT_SOURCE})| in ([a-z]+(?: [a-z]+)?))?`,
   'gi',
 );
+/** A percentage that starts the name (group 1), or ends it or precedes its last remark (group 2). */
 const EDGE_PERCENT_PATTERN = new RegExp(
   String.raw`^[([]?(${NUMBER_SOURCE}) ?%[)\]]?|[([]?(?<![\d.,<>])(${NUMBER_SOURCE}) ?%[)\]]?(?=(?: \([^()]*\))?$)`,
 );
@@ -82,11 +85,17 @@ export function extractNameDilution(name: string): Extraction {
   };
 }
 
+/** Returns the dilution when `cell` holds nothing else: "10% in DPG", but not "harsh above 10%". */
+export function findWholeDilution(cell: string): Dilution | undefined {
+  if (!cell.includes('%')) return undefined;
+  const { text, dilutionText, diluentText } = extractMarkedDilution(`dilution ${cell}`);
+  const isWhole = dilutionText !== undefined && /^(?:dilution)?$/.test(text.trim());
+  return isWhole ? { dilutionText, diluentText } : undefined;
+}
+
 /** Reads a dilution cell: "10", "10%", "10% in DPG", "neat". */
 export function readDilutionCell(cell: string): Dilution {
   if (/^(?:neat|pure?|undiluted)$/i.test(cell)) return { dilutionText: '100' };
   if (isPlaceholder(cell)) return {};
-  const { text, ...dilution } = extractMarkedDilution(`dilution ${cell}`);
-  const isWhollyRead = dilution.dilutionText !== undefined && text.trim() === '';
-  return isWhollyRead ? dilution : { dilutionText: cell.replace(/\s?%$/, '') };
+  return findWholeDilution(cell) ?? { dilutionText: cell.replace(/\s?%$/, '') };
 }

@@ -7,6 +7,7 @@ const TIER_SOURCES: Record<Tier, string> = {
   Base: 'base|bottom|dry ?down|fond|basis|fondo',
 };
 
+/** A tier's word, with optional "note" and further tiers: "Notes de tête", "Top to middle notes". */
 const TIER_PATTERNS = TIERS.map((tier) => ({
   tier,
   pattern: new RegExp(
@@ -23,6 +24,12 @@ const FAMILY_PATTERNS: [Family, RegExp][] = [
   ['Spice', /spic[ey]|epice/],
   ['Amber & Musk', /amber|ambre|mus[kc]/],
 ];
+
+/** A word for "total" with optional qualifiers: "Grand total", "Total weight in g". */
+const TOTAL_PATTERN =
+  /^(?:(?:grand|formula|batch|concentrate|net) )?(?:total[es]?|totaal|sum|summe|somme|gesamt|σ)(?: (?:weight|amount|parts|quantity|mass|volume|formula|batch|concentrate|drops|grams|in|g|ml|%))*$/;
+const SECTION_PATTERN =
+  /^(?:the )?(?:solvents?|carriers?|diluents?|fixatives?|modifiers?|others?|ingredients?|(?:raw )?materials?|formula|recipe|concentrate)$/;
 
 /** Returns lower-case words without accents, separated by single spaces. */
 export function normalizeLabel(text: string): string {
@@ -43,12 +50,11 @@ export function findFamily(text: string): Family {
 }
 
 export function isTotalLabel(text: string): boolean {
-  return /^(?:(?:grand|formula|batch|concentrate|net) )?(?:total[es]?|totaal|sum|summe|somme|gesamt|σ)(?: (?:weight|amount|parts|quantity|mass|volume|formula|batch|concentrate|drops|grams|in|g|ml|%))*$/.test(
-    normalizeLabel(text),
-  );
+  return TOTAL_PATTERN.test(normalizeLabel(text));
 }
 
 export function isSubtotalLabel(text: string): boolean {
+  if (!/total/i.test(text)) return false;
   const label = normalizeLabel(text);
   if (/\b(?:sub|sous) ?total\b/.test(label)) return true;
   return /\btotal\b/.test(label) && findTier(label.replace('total', '')) !== undefined;
@@ -56,9 +62,7 @@ export function isSubtotalLabel(text: string): boolean {
 
 /** A heading that introduces rows without giving them a tier. */
 export function isSectionLabel(text: string): boolean {
-  return /^(?:the )?(?:solvents?|carriers?|diluents?|fixatives?|modifiers?|others?|ingredients?|(?:raw )?materials?|formula|recipe|concentrate)$/.test(
-    normalizeLabel(text),
-  );
+  return SECTION_PATTERN.test(normalizeLabel(text));
 }
 
 /** A line about the formula, which is neither a row nor its title: "Date: 3 May", or a link. */

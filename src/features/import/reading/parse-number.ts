@@ -4,12 +4,16 @@ export type DecimalSeparator = (typeof DECIMAL_SEPARATORS)[number];
 /** Finds a number inside a line, whichever separators it uses. */
 export const NUMBER_SOURCE = String.raw`(?:\d+(?:[.,'’\u2009\u202f]\d+)*|\.\d+)`;
 
+/** Groups: the integer (plain, or grouped in thousands), the fraction and the exponent. */
 const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
   '.': /^(\d*|[1-9]\d{0,2}(?:[,'’\s]\d{3})+)(?:\.(\d*))?(e[-+]?\d+)?$/i,
   ',': /^(\d*|[1-9]\d{0,2}(?:[.'’\s]\d{3})+)(?:,(\d*))?(e[-+]?\d+)?$/i,
 };
 
+const INTEGER_PATTERN = /^\d+$/;
+
 function parseStrictly(text: string, separator: DecimalSeparator): number | undefined {
+  if (INTEGER_PATTERN.test(text)) return Number(text);
   const [, integer = '', fraction = '', exponent = ''] =
     NUMBER_PATTERNS[separator].exec(text) ?? [];
   if (integer === '' && fraction === '') return undefined;

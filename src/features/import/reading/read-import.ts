@@ -5,9 +5,9 @@ import { RefusalError } from '@/shared/refusal-error';
 import type { Draft } from './draft';
 import type { DecimalSeparator } from './parse-number';
 import { readRawImport } from './read-raw-import';
-import { settleFormula } from './settle-formula';
-import { settleMaterial } from './settle-material';
-import { settleSeparator } from './settle-separator';
+import { resolveFormula } from './resolve/resolve-formula';
+import { resolveMaterial } from './resolve/resolve-material';
+import { inferSeparator } from './resolve/infer-separator';
 import type { ColumnRole } from './table/column-roles';
 
 /** The user's answers that change how the text is read. */
@@ -32,13 +32,13 @@ export function readImport(text: string, options: ReadingOptions = {}): Draft {
   );
   for (const { rows } of formulas) assertWithinLimit('rowsPerFormula', rows.length);
 
-  const { separator, ambiguousText } = settleSeparator({
+  const { separator, ambiguousText } = inferSeparator({
     ...rawImport,
     decimalSeparator: options.decimalSeparator ?? rawImport.decimalSeparator,
   });
   return {
-    formulas: formulas.map((formula, index) => settleFormula(formula, String(index), separator)),
-    materials: materials.map((material) => settleMaterial(material, columns ?? [], separator)),
+    formulas: formulas.map((formula, index) => resolveFormula(formula, String(index), separator)),
+    materials: materials.map((material) => resolveMaterial(material, columns ?? [], separator)),
     columns,
     areColumnsInferred,
     ambiguousText,

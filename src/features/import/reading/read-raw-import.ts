@@ -17,7 +17,7 @@ function normalizeText(text: string): string {
     .replace(/[\u200b\u200e\u200f\ufeff\x1a]/g, '')
     .replace(/\r\n?|[\u2028\u2029]/g, '\n')
     .replace(/^```\w*$/gm, '')
-    .replace(/[０-９．％]/g, (character) => character.normalize('NFKC'));
+    .replace(/[０-９．％：]/g, (character) => character.normalize('NFKC'));
 }
 
 /** Chooses the reader by the content, since file names and types are unreliable. */

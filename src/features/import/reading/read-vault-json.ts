@@ -3,7 +3,7 @@ import { RefusalError } from '@/shared/refusal-error';
 import { extractNameDilution } from './extract-dilution';
 import { isPlaceholder } from './labels';
 import type { RawFormula, RawImport } from './raw-import';
-import { shortenCell } from './table/read-cells';
+import { truncateCell } from './table/read-cells';
 
 const fieldSchema = z
   .union([z.string(), z.number(), z.boolean()])
@@ -59,7 +59,7 @@ export function readVaultJson(text: string): RawImport {
       text: name,
       dilutionText,
       diluentText,
-    } = extractNameDilution(shortenCell(row.ingredient));
+    } = extractNameDilution(truncateCell(row.ingredient));
     const isExcluded = ['1', 'true'].includes(row.exclude_from_calculation);
     const isNeat = row.concentration === '' || Number(row.concentration) === 100;
     formula.rows.push({

@@ -19,6 +19,7 @@ export const SOLVENT_SOURCE = Object.values(SOLVENT_SOURCES).join('|');
 export const UNSUPPORTED_DILUENT_SOURCE =
   'bb|benzyl (?:benzoate|alcohol)|mct(?: oil)?|fco|dpm|dpgme|triacetin|hercolyn(?: d)?';
 
+/** What may follow a solvent's name: "96%", "190 proof", "carrier", "SDA 40B". */
 const GRADE_SOURCE = String.raw`(?:[ ,]*(?:9\d(?:[.,]\d)? ?(?:%|°|vol)*|(?:190|200) proof|solvent|carrier|sda? ?-?40-?b))*`;
 const SOLVENT_PATTERNS = SOLVENTS.map((solvent) => ({
   solvent,

@@ -1,5 +1,4 @@
 import type { Draft, DraftMaterial } from '../reading/draft';
-
 import { resolveMatch, type ReviewContext } from './resolve-match';
 import type { Problem, Review, ReviewEntry, ReviewMaterial } from './review';
 import { listFormulaProblems, reviewFormula } from './review-formula';

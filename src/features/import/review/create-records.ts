@@ -9,7 +9,7 @@ import {
   type RecordServices,
 } from './create-material-records';
 import type { Review, ReviewEntry, ReviewFormula } from './review';
-import { NUMBERED_VERSION_PATTERN, shortenText } from './review-formula';
+import { NUMBERED_VERSION_PATTERN, truncateText } from './review-formula';
 
 /** Halfway between the two totals that a formula can have. */
 const TARGET_TOTAL_MIDPOINT = 550;
@@ -68,7 +68,7 @@ function createFormula(
     // Full strength in both batch modes, so that a finished perfume is never diluted again.
     ...(isFinishedPerfume && { grade: 'Pure', strengthPercent: 100, carrier }),
     targetTotal: source.totalParts > TARGET_TOTAL_MIDPOINT ? 1000 : 100,
-    notes: shortenText(source.notes, NOTES_MAX_LENGTH),
+    notes: truncateText(source.notes, NOTES_MAX_LENGTH),
     items,
   };
 }

@@ -16,7 +16,7 @@ export function resolveMatch(
 ): ReviewMatch {
   const match = matchMaterial(name, casText);
   const chosenMaterial = decisions.chosenMaterials.get(match.nameKey);
-  if (chosenMaterial === undefined) return { ...match, isExpressedBergamot: false };
+  if (chosenMaterial === undefined) return match;
   return {
     nameKey: match.nameKey,
     material: chosenMaterial ?? undefined,

@@ -2,7 +2,7 @@ import { roundParts, sumBy } from '@/shared/formulation/arithmetic';
 import { NOTES_MAX_LENGTH } from '@/shared/formulation/records/field-schemas';
 import { FORMULA_NAME_MAX_LENGTH } from '@/shared/formulation/records/formula';
 import type { DraftFormula, DraftRow } from '../reading/draft';
-import { reachesTotal } from '../reading/settle-amounts';
+import { matchesTotal } from '../reading/resolve/resolve-amounts';
 import { CONVERTIBLE_UNITS, convertRowToGrams } from './convert-row-to-grams';
 import { resolveMatch, type ReviewContext } from './resolve-match';
 import type { ImportedRow, Problem, ReviewFormula, ReviewRow } from './review';
@@ -12,13 +12,28 @@ export const NUMBERED_VERSION_PATTERN =
   /^(?:v|ver|version|trial|mod|essai|test|t|#)?\.? ?([1-9]\d{0,5})$/i;
 
 function reviewRow(draftRow: DraftRow, context: ReviewContext): ReviewRow {
-  const { isChecked, ...edit } = context.decisions.rowEdits.get(draftRow.key) ?? {};
-  const row = { ...draftRow, ...edit };
+  const edit = context.decisions.rowEdits.get(draftRow.key);
+  const row = edit ? { ...draftRow, ...edit } : draftRow;
   const match = resolveMatch(context, row.name, row.casNumber);
   const isTitleUnclear = row.mayBeTitle && !match.material && !row.solvent;
   const fault = row.fault ?? (isTitleUnclear ? 'could be the title or a row' : undefined);
-  const tier = row.tier ?? match.material?.defaultTier ?? 'Heart';
-  return { ...row, match, tier, fault: isChecked || edit.disposal ? undefined : fault };
+  // Listing the fields is several times faster than spreading `row`, over thousands of rows.
+  return {
+    key: row.key,
+    sourceText: row.sourceText,
+    name: row.name,
+    parts: row.parts,
+    unit: row.unit,
+    dilutionPercent: row.dilutionPercent,
+    diluent: row.diluent,
+    solvent: row.solvent,
+    casNumber: row.casNumber,
+    mayBeTitle: row.mayBeTitle,
+    match,
+    tier: row.tier ?? match.material?.defaultTier ?? 'Heart',
+    disposal: edit?.disposal,
+    fault: edit?.isChecked || edit?.disposal ? undefined : fault,
+  };
 }
 
 function isImported(row: ReviewRow): row is ImportedRow {
@@ -26,7 +41,7 @@ function isImported(row: ReviewRow): row is ImportedRow {
 }
 
 /** Cuts `text` to `maxLength` without splitting a surrogate pair. */
-export function shortenText(text: string, maxLength: number): string {
+export function truncateText(text: string, maxLength: number): string {
   return text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '');
 }
 
@@ -55,7 +70,7 @@ export function reviewFormula(draft: DraftFormula, context: ReviewContext): Revi
   ];
   return {
     key: draft.key,
-    name: shortenText(fullName, FORMULA_NAME_MAX_LENGTH),
+    name: truncateText(fullName, FORMULA_NAME_MAX_LENGTH),
     version: draft.version,
     partsBasis: edit.partsBasis ?? draft.partsBasis,
     notes: notes.filter(Boolean).join('\n'),
@@ -86,7 +101,7 @@ export function listFormulaProblems(formula: ReviewFormula, draft: DraftFormula)
     });
   }
   const { statedTotal } = draft;
-  if (statedTotal !== undefined && !reachesTotal(formula.totalParts, statedTotal)) {
+  if (statedTotal !== undefined && !matchesTotal(formula.totalParts, statedTotal)) {
     problems.push({ kind: 'totalMismatch', key: `total ${formula.key}`, formula, statedTotal });
   }
   if (formula.notes.length > NOTES_MAX_LENGTH) {

@@ -5,7 +5,7 @@ import type { RowEdit } from './decisions';
 
 export interface ReviewMatch extends Match {
   /** The user has said that a bare "bergamot" is not the FCF grade. */
-  isExpressedBergamot: boolean;
+  isExpressedBergamot?: boolean;
 }
 
 /** A formula's row, or a listed material, with the user's decisions applied. */

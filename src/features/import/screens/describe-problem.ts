@@ -1,11 +1,11 @@
 import type { NumberFormatter } from '@/shared/format/number-formatter';
 import type { Problem } from '../review/review';
-import { shortenText } from '../review/review-formula';
+import { truncateText } from '../review/review-formula';
 
 const MAX_QUOTE_LENGTH = 80;
 
 export function quoteText(text: string): string {
-  const line = shortenText(text, MAX_QUOTE_LENGTH).replace(/\s+/g, ' ');
+  const line = truncateText(text, MAX_QUOTE_LENGTH).replace(/\s+/g, ' ');
   return `“${line}${text.length > MAX_QUOTE_LENGTH ? '…' : ''}”`;
 }
 

@@ -2,10 +2,12 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useOpenRequest } from '@/data/requests/use-request';
+import { yieldToEventLoop } from '@/data/workspace/steps';
 import { RefusalError } from '@/shared/refusal-error';
-import { useServices } from '@/shared/services';
+import { useServices, type PickedFile } from '@/shared/services';
+import { useColors } from '@/shared/theme/use-colors';
 import { Banner } from '@/shared/ui/banner';
 import { Button } from '@/shared/ui/button';
 import { ListCard } from '@/shared/ui/card';
@@ -25,10 +27,12 @@ const MAX_EDITABLE_LENGTH = 20_000;
 
 export function ImportScreen(): ReactElement {
   const { clipboard, pickFile } = useServices();
+  const colors = useColors();
   const openRequest = useOpenRequest();
   const [text, setText] = useState('');
   const [textError, setTextError] = useState<string>();
   const [fileError, setFileError] = useState<string>();
+  const [isReadingFile, setIsReadingFile] = useState(false);
   const discardGuard = useDiscardGuard(text.trim() !== '');
 
   function changeText(nextText: string): void {
@@ -48,17 +52,25 @@ export function ImportScreen(): ReactElement {
     else changeText(text.trim() === '' ? pastedText : `${text}\n${pastedText}`);
   }
 
+  async function readFile(file: PickedFile): Promise<void> {
+    setIsReadingFile(true);
+    // Decoding a large file blocks the thread, so the row must be painted first.
+    await yieldToEventLoop();
+    openRequest(await loadImportFile(file));
+  }
+
   function chooseFile(): void {
     setFileError(undefined);
     pickFile()
-      .then(async (file) => file && openRequest(await loadImportFile(file)))
+      .then(async (file) => file && readFile(file))
       .catch((error: unknown) =>
         setFileError(
           error instanceof RefusalError
             ? error.message
             : 'Save it as CSV in UTF-8 and choose it again.',
         ),
-      );
+      )
+      .finally(() => setIsReadingFile(false));
   }
 
   return (
@@ -81,9 +93,14 @@ export function ImportScreen(): ReactElement {
         />
         <ListRow
           icon={FileSpreadsheet}
-          title="Choose a file"
+          title={isReadingFile ? 'Reading the file…' : 'Choose a file'}
           subtitle="CSV, text, Perfumers Vault or miFormulas"
-          onPress={chooseFile}
+          trailing={
+            isReadingFile ? (
+              <ActivityIndicator aria-label="Reading" color={colors.textMuted} />
+            ) : undefined
+          }
+          onPress={isReadingFile ? undefined : chooseFile}
         />
       </ListCard>
       {fileError !== undefined && (

@@ -1,10 +1,10 @@
 import { hasLetters } from '../extract-dilution';
-import { findTier, isPlaceholder, normalizeLabel } from '../labels';
+import { findTier, isPlaceholder, isTotalLabel, normalizeLabel } from '../labels';
 import type { TableColumn } from '../raw-import';
 import { findSolvent } from '../solvents';
 import { findColumnRole, isRepeatableRole, isVersionHeader, type ColumnRole } from './column-roles';
 import { isNumberCell, type Table } from './find-table';
-import { shortenCell } from './read-cells';
+import { truncateCell } from './read-cells';
 
 interface Candidate extends TableColumn {
   /** The column's first non-empty cells. */
@@ -23,13 +23,19 @@ const MATERIAL_LIST_ROLES: ColumnRole[] = [
   'family',
 ];
 
+/** Headers of a materials database, whose other number columns are properties and not amounts. */
+const CATALOGUE_HEADER_PATTERN =
+  /^(?:inci|fema|einecs|flash|molecular|ifra|tenacity|longevity|substantivity)/i;
+const ROW_NUMBER_HEADER_PATTERN = /^(?:no|nr|n|id|row|line|pos|year|date|code|ref|sku|lot)\b|^#$/i;
+const STOCK_HEADER_PATTERN = /^(?:quantity|qty|amount)\b/i;
+const FORMULA_ROLES: ColumnRole[] = ['formula', 'version', 'percent', 'share'];
+
 function isMostly({ values }: Candidate, predicate: (value: string) => unknown): boolean {
   return values.filter(predicate).length > values.length / 2;
 }
 
 function isRowNumbering({ header, values }: Candidate): boolean {
-  if (/^(?:no|nr|n|id|row|line|pos|year|date|fema|code|ref|sku|lot)\b|^#$/i.test(header))
-    return true;
+  if (ROW_NUMBER_HEADER_PATTERN.test(header)) return true;
   return values.length > 1 && values.every((value, index) => parseFloat(value) === index + 1);
 }
 
@@ -39,7 +45,7 @@ function listCandidates({ headers, rows }: Table): Candidate[] {
   return Array.from({ length: Math.min(columnCount, MAX_COLUMN_COUNT) }, (_, index) => {
     const header = headers[index] ?? '';
     const values = sampleRows
-      .map((cells) => shortenCell(cells[index]))
+      .map((cells) => truncateCell(cells[index]))
       .filter((cell) => !isPlaceholder(cell));
     return { header, role: findColumnRole(header), exampleText: values[0] ?? '', values };
   });
@@ -66,7 +72,7 @@ function applyCellContent(column: Candidate): void {
 }
 
 /** Decides the roles that depend on the other columns. */
-function applyNeighbours(columns: Candidate[]): void {
+function applyColumnDependencies(columns: Candidate[]): void {
   const listColumns = (role: ColumnRole): Candidate[] =>
     columns.filter((column) => column.role === role);
 
@@ -105,7 +111,10 @@ function inferMissingRoles(columns: Candidate[]): boolean {
   );
   const nameColumn = hasRole('name') ? undefined : textColumns[0];
   if (nameColumn) nameColumn.role = 'name';
-  if (hasRole('amount') || MATERIAL_LIST_ROLES.some(hasRole)) return nameColumn !== undefined;
+  const isMaterialList =
+    MATERIAL_LIST_ROLES.some(hasRole) ||
+    columns.some(({ header }) => CATALOGUE_HEADER_PATTERN.test(header));
+  if (hasRole('amount') || isMaterialList) return nameColumn !== undefined;
 
   const numberColumns = freeColumns.filter(
     (column) => isMostly(column, isNumberCell) && !isRowNumbering(column),
@@ -118,6 +127,21 @@ function inferMissingRoles(columns: Candidate[]): boolean {
   );
   if (diluentColumn) diluentColumn.role = 'diluent';
   return nameColumn !== undefined || amountColumn !== undefined;
+}
+
+/** Beside a supplier and a price, "Quantity" is probably the stock. Returns true if it is taken so. */
+function inferStockColumn(columns: Candidate[]): boolean {
+  const roles = columns.map(({ role }) => role);
+  const amountColumn = columns.find(({ role }) => role === 'amount');
+  const isPurchaseList =
+    roles.includes('supplier') && roles.includes('price') && !roles.includes('stock');
+  const isFormula =
+    FORMULA_ROLES.some((role) => roles.includes(role)) ||
+    columns.some(({ values }) => isTotalLabel(values.at(-1) ?? ''));
+  if (!amountColumn || !STOCK_HEADER_PATTERN.test(amountColumn.header)) return false;
+  if (!isPurchaseList || isFormula) return false;
+  amountColumn.role = 'stock';
+  return true;
 }
 
 /** Marks the columns that will not be read, so that the review can name them. */
@@ -141,8 +165,9 @@ interface ColumnAssignment {
 export function assignColumns(table: Table, chosenRoles?: ColumnRole[]): ColumnAssignment {
   const candidates = listCandidates(table);
   candidates.forEach(applyCellContent);
-  applyNeighbours(candidates);
-  const areColumnsInferred = inferMissingRoles(candidates);
+  applyColumnDependencies(candidates);
+  const isStockInferred = inferStockColumn(candidates);
+  const areColumnsInferred = inferMissingRoles(candidates) || isStockInferred;
   ignoreUnusedColumns(candidates);
   const columns = candidates.map(({ header, exampleText, role }, index) => ({
     header,

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import { unescapeCell } from '@/shared/format/spreadsheet-text';
+import { SIZE_LIMITS } from '@/shared/formulation/size-limits';
 import { RefusalError } from '@/shared/refusal-error';
 import { isTotalLabel } from '../labels';
 import { parseNumber } from '../parse-number';
@@ -19,6 +20,7 @@ const SPACES = '  ';
 const DELIMITERS = ['\t', ';', ',', '|', SPACES];
 const HEADER_SEARCH_LENGTH = 8000;
 const MAX_NUMBER_CELL_LENGTH = 30;
+/** A unit or a currency, optionally bracketed or per something: "(g)", "%", "€/kg". */
 const UNIT_CELL_PATTERN = new RegExp(
   `^[([]?(?:(?:[€$£]|[a-z]{1,3})/)?(?:${UNIT_SOURCE}|[€$£])[)\\]]?$`,
   'i',
@@ -87,7 +89,9 @@ function findHeader(text: string, delimiter: string): { index: number; score: nu
 
 /** Typed lines under a header, and space-aligned rows with a blank cell, are read line by line. */
 function areTypedLines(rows: string[][], headers: string[], delimiter: string): boolean {
-  const dataRows = rows.filter((cells) => /\d/.test(cells.join()) && !isTotalLabel(cells[0] ?? ''));
+  const dataRows = rows
+    .slice(0, SIZE_LIMITS.rowsPerFormula)
+    .filter((cells) => /\d/.test(cells.join()) && !isTotalLabel(cells[0] ?? ''));
   if (delimiter === SPACES) return dataRows.some((cells) => cells.length !== headers.length);
   const typedRows = dataRows.filter(
     // The comma of "Hedione 0,5" is no delimiter.

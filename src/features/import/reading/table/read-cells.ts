@@ -4,7 +4,7 @@ const MAX_CELL_LENGTH = 300;
 const FREE_TEXT_ROLES = ['notes', 'aliases', 'descriptors'];
 
 /** No name or number is this long, so the cell stays invalid, and no pattern runs on megabytes. */
-export function shortenCell(cell = ''): string {
+export function truncateCell(cell = ''): string {
   return cell.slice(0, MAX_CELL_LENGTH);
 }
 
@@ -12,7 +12,7 @@ export function shortenCell(cell = ''): string {
 export function readCells(row: string[], columns: TableColumn[]): RawMaterial['cells'] {
   const cells: RawMaterial['cells'] = {};
   for (const [index, { role }] of columns.entries()) {
-    const cell = FREE_TEXT_ROLES.includes(role) ? row[index] : shortenCell(row[index]);
+    const cell = FREE_TEXT_ROLES.includes(role) ? row[index] : truncateCell(row[index]);
     if (!cell) continue;
     cells[role] = role === 'notes' && cells.notes ? `${cells.notes}\n${cell}` : cell;
   }

@@ -4,7 +4,7 @@ import { parseSmallNumber } from '../parse-number';
 import type { RawFormula, RawMaterial, RawQuantity, RawRow, TableColumn } from '../raw-import';
 import { findUnit, splitQuantity, type Unit } from '../units';
 import { isNumberCell, type Table } from './find-table';
-import { hasExtraCells, readCells, shortenCell } from './read-cells';
+import { hasExtraCells, readCells, truncateCell } from './read-cells';
 import { isExportedMaterial, readTableRow } from './read-table-row';
 import { splitBlocks } from './split-blocks';
 
@@ -23,7 +23,7 @@ interface AmountColumn {
 type Content =
   | { kind: 'total'; total?: RawQuantity }
   | { kind: 'heading'; tier?: Tier }
-  | { kind: 'row'; row: Omit<RawRow, 'key'> }
+  | { kind: 'row'; row: RawRow }
   | { kind: 'skipped' };
 
 function readPartsBasis(header: string): PartsBasis | undefined {
@@ -36,7 +36,7 @@ function hasFractionDilutions(rows: string[][], columns: TableColumn[]): boolean
   const index = columns.findIndex(
     ({ role, header }) => role === 'dilution' && !header.includes('%'),
   );
-  const cells = rows.map((row) => row[index] ?? '').filter(isNumberCell);
+  const cells = [...new Set(rows.map((row) => row[index] ?? ''))].filter(isNumberCell);
   const values = cells.map((cell) => parseSmallNumber(cell) ?? Infinity);
   return values.every((value) => value <= 1) && values.some((value) => value < 1);
 }
@@ -47,17 +47,17 @@ function findLabel(row: string[], cells: Cells): string {
   const groupCells = [cells.formula, cells.version];
   const label =
     cells.name ?? row.find((cell) => cell && (!groupCells.includes(cell) || isTotalLabel(cell)));
-  return shortenCell(label).replace(/\([^()]*\)/, '');
+  return truncateCell(label).replace(/\([^()]*\)/, '');
 }
 
 function classifyRow(
   row: string[],
   columns: TableColumn[],
   amountColumn: AmountColumn,
-  isLastRow: boolean,
+  { key, isLastRow }: { key: string; isLastRow: boolean },
 ): Content {
   const cells = readCells(row, columns);
-  const amountCell = shortenCell(row[amountColumn.index]);
+  const amountCell = truncateCell(row[amountColumn.index]);
   const unit = cells.unit === undefined ? amountColumn.unit : findUnit(cells.unit);
   const amount = isPlaceholder(amountCell) ? undefined : splitQuantity(amountCell, unit);
   const label = findLabel(row, cells);
@@ -71,7 +71,7 @@ function classifyRow(
   if (isSubtotalLabel(label) || isInOtherVersionsOnly || isBlank) return { kind: 'skipped' };
 
   const sourceText = [cells.name ?? label, cells.dilution, amountCell].filter(Boolean).join(' ');
-  const rawRow = { ...readTableRow(cells), sourceText, amount };
+  const rawRow = readTableRow(cells, { key, sourceText, amount });
   if (hasExtraCells(row, columns)) {
     rawRow.sourceText = row.filter(Boolean).join(', ');
     rawRow.fault = 'has more cells than the header';
@@ -99,7 +99,9 @@ function readAmountColumn(
     let version = defaultVersion;
     let tier: Tier | undefined;
     for (const [rowIndex, row] of rows.entries()) {
-      const content = classifyRow(row, columns, amountColumn, rowIndex === rows.length - 1);
+      const key = `${amountColumn.index}.${blockIndex}.${rowIndex}`;
+      const isLastRow = rowIndex === rows.length - 1;
+      const content = classifyRow(row, columns, amountColumn, { key, isLastRow });
       // A blank formula or version cell continues the one above it.
       if (content.kind !== 'total') {
         const nextName = row[nameIndex] || name;
@@ -116,8 +118,8 @@ function readAmountColumn(
       if (content.kind === 'total') formula.total = content.total;
       if (content.kind === 'heading') tier = content.tier;
       if (content.kind === 'row') {
-        const key = `${amountColumn.index}.${blockIndex}.${rowIndex}`;
-        formula.rows.push({ ...content.row, key, tier: content.row.tier ?? tier });
+        content.row.tier ??= tier;
+        formula.rows.push(content.row);
       }
     }
   }

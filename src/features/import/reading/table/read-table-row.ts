@@ -1,7 +1,8 @@
-import { extractNameDilution, readDilutionCell } from '../extract-dilution';
+import { extractNameDilution, findWholeDilution, readDilutionCell } from '../extract-dilution';
 import { findTier, isPlaceholder } from '../labels';
 import { parseSmallNumber } from '../parse-number';
 import type { RawMaterial, RawRow } from '../raw-import';
+import { truncateCell } from './read-cells';
 
 type Cells = RawMaterial['cells'];
 
@@ -33,13 +34,22 @@ export function readNameCells(
   };
 }
 
-/** Reads every cell of a formula's row except its amount. */
-export function readTableRow(cells: Cells): Omit<RawRow, 'key' | 'sourceText'> {
-  const percent = readDilutionCell(cells.percent ?? '');
-  const nameFields = readNameCells(cells);
+/** Reads a formula's row. `amount` is passed in because a table may have several amount columns. */
+export function readTableRow(
+  cells: Cells,
+  { key, sourceText, amount }: Pick<RawRow, 'key' | 'sourceText' | 'amount'>,
+): RawRow {
+  const percent =
+    findWholeDilution(truncateCell(cells.notes)) ?? readDilutionCell(cells.percent ?? '');
+  const { name, dilutionText, diluentText, fault } = readNameCells(cells);
   return {
-    ...nameFields,
-    diluentText: nameFields.diluentText ?? percent.diluentText,
+    key,
+    sourceText,
+    amount,
+    name,
+    dilutionText,
+    fault,
+    diluentText: diluentText ?? percent.diluentText,
     percentText: percent.dilutionText,
     shareText: cells.share?.replace(/\s?%$/, ''),
     tier: cells.tier === undefined ? undefined : findTier(cells.tier),

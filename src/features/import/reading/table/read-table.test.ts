@@ -210,3 +210,35 @@ describe('a list of materials', () => {
     });
   });
 });
+
+test('reads a Perfumers Vault ingredient list as materials, despite its number columns', () => {
+  const { formulas, materials, problems } = reviewImport(
+    'Name,INCI,CAS,FEMA,Type,Strength,Profile,Physical State,Allergen,Top Note Impact\nCalone,,,,AC,High,Base,2,0,10',
+  );
+  expect({ formulas, problems }).toEqual({ formulas: [], problems: [] });
+  expect(materials).toMatchObject([{ name: 'Calone', tier: 'Base' }]);
+});
+
+test('proposes Quantity as the stock beside a supplier and a price', () => {
+  const { materials, problems } = reviewImport(
+    'Name,Supplier,Quantity,Price\nCalone,Atelier,50 g,2',
+  );
+  expect(materials).toMatchObject([{ inventory: { stockGrams: 50 } }]);
+  expect(problems).toMatchObject([{ kind: 'inferredColumns' }]);
+});
+
+test('keeps Quantity as the amount when a costed formula has a total', () => {
+  const text = 'Name,Supplier,Quantity,Price\nCalone,Atelier,50,2\nTotal,,50,';
+  expect(summarizeImport(text)).toMatchObject({ rows: ['Calone = 50'], problems: [] });
+});
+
+test.each([
+  ['10% in DPG', 'Calone = 2 @ 10 DPG'],
+  ['diluted to 10%', 'Calone = 2 @ 10'],
+  ['harsh at 10%', 'Calone = 2'],
+])('reads a row with the note %j as %j', (note, row) => {
+  expect(summarizeImport(`Name,Parts,Notes\nCalone,2,${note}`)).toMatchObject({
+    rows: [row],
+    problems: [],
+  });
+});

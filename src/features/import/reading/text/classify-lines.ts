@@ -18,6 +18,10 @@ export type Entry = Content & { line: Line };
 
 const DEFAULT_STYLE: LineStyle = { isAmountFirst: false, isAmountPercent: false };
 const TITLE_PATTERN = /^(?:formula(?: name)?|name|title|recipe|perfume|fragrance) ?: *(\S.*)/i;
+/** "Base: Vanillin 5" or "Base - Vanillin 5". Groups: the prefix and the remainder. */
+const PREFIXED_LINE_PATTERN = /^([^:]+?)(?::| [-–—] )(.*)/;
+/** Two numbers in the amount's position: "Rose 1 250", "Rose: 40 2" or "Rose 2.5 40". */
+const SPLIT_NUMBER_PATTERN = /\p{L}{2} \d \d{3}\b|[-–—:\t] ?\d+\s+\d| \d+[.,]\d+\s+\d/u;
 
 function isMajority<Value>(values: Value[], predicate: (value: Value) => unknown): boolean {
   return values.filter(predicate).length > values.length / 2;
@@ -56,7 +60,7 @@ function classifyText(text: string, style: LineStyle): Content[] {
   const tier = findTier(text) ?? findTier(text.replace(/\([^()]*\)/, ''));
   if (tier) return [{ kind: 'heading', tier }];
 
-  const [, prefix = '', remainder = ''] = /^([^:]+?)(?::| [-–—] )(.*)/.exec(text) ?? [];
+  const [, prefix = '', remainder = ''] = PREFIXED_LINE_PATTERN.exec(text) ?? [];
   const prefixTier = findTier(prefix);
   const inlineRows = prefixTier || isSectionLabel(prefix) ? parseRows(remainder.trim(), style) : [];
   if (inlineRows.some(({ name }) => hasLetters(name))) {
@@ -91,7 +95,7 @@ function flagNumberedNames(entries: Entry[]): Entry[] {
     const isRange =
       Number(lowerBound) <= Number(upperBound) &&
       (!isDashStyle || /[-–—:] [\d.,]+ [-–—] /.test(text));
-    const isSplitNumber = /\p{L}{2} \d \d{3}\b|[-–—:\t] ?\d+\s+\d| \d+[.,]\d+\s+\d/u.test(text);
+    const isSplitNumber = SPLIT_NUMBER_PATTERN.test(text);
     if (!isRange && !isSplitNumber && !isTwoColumnStyle) return entry;
     return { ...entry, row: { ...entry.row, fault: 'has two numbers that could be the amount' } };
   });

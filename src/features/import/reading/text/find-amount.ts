@@ -25,6 +25,7 @@ const TOKEN_PATTERN = new RegExp(
   'giu',
 );
 
+/** What may follow a trailing amount: the line's end, a separator, a remark, a diluent or a percentage. */
 const AFTER_AMOUNT_PATTERN = new RegExp(
   String.raw`^[)\]]? *(?:$|[-–—:=,;|([#\t]|\/\/|in |${NUMBER_SOURCE} ?%)`,
 );
@@ -45,9 +46,9 @@ function listTokens(text: string): Token[] {
 }
 
 /** Among tokens of one kind, picks the one that starts the line or that follows the name. */
-function pickByPosition(tokens: Token[], { isAmountFirst }: LineStyle): Token | undefined {
-  const openTokens = tokens.filter((token) => !token.isEnclosed);
-  const candidates = openTokens.length > 0 ? openTokens : tokens;
+function selectByPosition(tokens: Token[], { isAmountFirst }: LineStyle): Token | undefined {
+  const unenclosedTokens = tokens.filter((token) => !token.isEnclosed);
+  const candidates = unenclosedTokens.length > 0 ? unenclosedTokens : tokens;
   const leadingToken = candidates.find(({ before }) => !hasLetters(before));
   const trailingToken = candidates
     .filter(({ before, after }) => hasLetters(before) && AFTER_AMOUNT_PATTERN.test(after))
@@ -59,14 +60,14 @@ function pickByPosition(tokens: Token[], { isAmountFirst }: LineStyle): Token | 
 export function findAmount(text: string, style: LineStyle): Token | undefined {
   const tokens = listTokens(text);
   const measuredTokens = tokens.filter(({ unit }) => unit && unit !== '%');
-  const openMeasuredToken = measuredTokens.find((token) => !token.isEnclosed);
-  if (openMeasuredToken) return openMeasuredToken;
+  const unenclosedMeasuredToken = measuredTokens.find((token) => !token.isEnclosed);
+  if (unenclosedMeasuredToken) return unenclosedMeasuredToken;
 
-  const bareToken = pickByPosition(
+  const bareToken = selectByPosition(
     tokens.filter(({ unit }) => !unit),
     style,
   );
-  const percentToken = pickByPosition(
+  const percentToken = selectByPosition(
     tokens.filter(({ unit }) => unit === '%'),
     style,
   );

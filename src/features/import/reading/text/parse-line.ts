@@ -7,7 +7,7 @@ import {
 import { findTier } from '../labels';
 import { NUMBER_SOURCE } from '../parse-number';
 import type { RawRow } from '../raw-import';
-import { findSolvent } from '../solvents';
+import { findSolvent, SOLVENT_SOURCE } from '../solvents';
 import { MAX_LINE_LENGTH } from './clean-lines';
 import { findAmount, type LineStyle, type Token } from './find-amount';
 
@@ -18,19 +18,26 @@ const PERCENT_PATTERN = new RegExp(String.raw`^[\s\-–—:=,;|]*[([]?(${NUMBER_
 const TRAILING_PERCENT_PATTERN = new RegExp(
   String.raw`[([]?(?<![\d.,])(${NUMBER_SOURCE}) ?%[)\]]?$`,
 );
+/** A word of prose anywhere, an instruction at the start, or a preposition at the end. */
 const SENTENCE_PATTERN =
   /\b(?:it|this|my|thanks|i(?= [a-z])|was|is|are|you|we|then|hours?|days|weeks?|months?|years?)\b|^(?:add|dilute|mix|use|let|makes?|posted|page)\b|\b(?:to|at|for|of|about|around|than|or|on|by)$/i;
 const TIER_SUFFIX_PATTERN = / [([]((?:top|heart|mid|middle|base)(?: note)?)[)\]]/i;
 /** "q.s. 100" is whatever fills the formula up to 100. */
 const NO_AMOUNT_PATTERN = /[-–—:(]? ?\b(?:traces?$|q\.?s\.?p?\b.*)/i;
 
-/** What is left in a name by a ratio, a bound, a kitchen measure or a second row on the line. */
 const UNREAD_NUMBER_PATTERNS = [
+  // A ratio or a bound.
   /(?<!\d)\d ?[/:] ?\d|[<>~≈]/,
+  // A dilution without its percent sign. The 50 of "Galaxolide 50 IPM" is part of a trade name.
+  new RegExp(String.raw`@ ?\d| (?:1|5|10|20) (?:in )?(?:${SOLVENT_SOURCE})$`, 'i'),
+  // A kitchen measure.
   /^(?:tsp|tbsp|teaspoons?|tablespoons?|cups?|lbs?|lit(?:re|er)s?)\b/i,
+  // A second amount, or a second row on the line.
   /\d ?[-–—,;] \p{L}|\d ?(?:g|mg|ml|drops|pct|percent)\b/iu,
   /\p{L}{4}(?<!trans) \d{1,3}(?:[.,]\d+)? (?!fold)\p{L}{4}/iu,
 ];
+/** A remark with a percentage or a ratio, or that is a number or looks like another row. */
+const NUMERIC_REMARK_PATTERN = /%|\d:\d|^[\d.,]+$|^[A-Z].* [\d.,]+ ?(?:g|mg|ml|drops)?$/;
 const MAX_NAME_WORD_COUNT = 10;
 
 /** Reads one line as a row. A line that is not a row has no `amount`. */
@@ -61,8 +68,8 @@ export function parseLine(lineText: string, style: LineStyle): ParsedLine {
   const hasRemarkDiluent = findSolvent(remarkDiluent) !== undefined;
   const hasUnreadNumber =
     dilutionTexts.length > 1 ||
-    UNREAD_NUMBER_PATTERNS.some((pattern) => pattern.test(name.replace(/\(.*\)/, ''))) ||
-    /%|\d:\d|^[\d.,]+$|^[A-Z].* [\d.,]+ ?(?:g|mg|ml|drops)?$/.test(remark) ||
+    hasUnreadNumberInName(name) ||
+    NUMERIC_REMARK_PATTERN.test(remark) ||
     (isAmountFirst && /\d$/.test(trimSeparators(token.before)));
   return {
     name,
@@ -79,6 +86,12 @@ export function parseLine(lineText: string, style: LineStyle): ParsedLine {
     fault: hasUnreadNumber ? 'has another number that could not be read' : undefined,
     isAmountFirst,
   };
+}
+
+/** The number of a solvent, as in "Alcohol 190 proof", is its grade. */
+function hasUnreadNumberInName(name: string): boolean {
+  const bareName = name.replace(/\(.*\)/, '');
+  return UNREAD_NUMBER_PATTERNS.some((pattern) => pattern.test(bareName)) && !findSolvent(name);
 }
 
 function isSentence(name: string): boolean {

@@ -81,7 +81,7 @@ describe('separators', () => {
     ['Calone 1.250 g\nIndole 2.500 g', 1.25],
     ['Calone 1.250 g\nIndole 125 mg', 1.25],
     ['Calone 1,250%\nIndole 50%', 1.25],
-  ])('settles %j', (text, parts) => {
+  ])('resolves %j', (text, parts) => {
     const { rows, problems } = summarizeImport(text);
     expect([rows[0], problems]).toEqual([`Calone = ${parts}`, []]);
   });
@@ -201,4 +201,20 @@ test('refuses prose', () => {
 
 test('refuses a formula of more than 500 rows', () => {
   expect(() => reviewImport('Calone 1\n'.repeat(501))).toThrow('at most 500 rows');
+});
+
+test.each([
+  ['the neat materials', 'Calone 10% 20 2.44%\nIndole 80 97.56%'],
+  ['the whole', 'Calone 10% 20 2%\nIndole 80 80%'],
+])('recognizes neat amounts given as shares of %s', (_, text) => {
+  expect(summarizeImport(text)).toMatchObject({
+    rows: ['Calone = 20 @ 10', 'Indole = 80'],
+    problems: [],
+  });
+});
+
+test('asks about a lone percentage among numbers that cannot be percentages', () => {
+  expect(summarizeImport('Calone 10%\nIndole 300\nLinalool 200').problems).toEqual([
+    'has a percentage that could be its amount or its dilution',
+  ]);
 });

@@ -6,12 +6,15 @@ import { MAX_LINE_LENGTH } from './clean-lines';
 
 type RowEntry = Extract<Entry, { kind: 'row' }>;
 
+/** What stands in for an amount: "traces", "q.s.", "a dash", a range, a bound or a fraction. */
 const MISSING_AMOUNT_PATTERN =
   /\b(?:traces?|q\.?s|a (?:few|dash|touch|drop))\b|\d-\d{1,2}\b|[?<~½¼¾]|\d\/\d/i;
+/** A title that ends in a version or a year: "Rose trial 4", "Rose (2021)". */
 const NUMBERED_TITLE_PATTERN =
   /\b(?:version|ver|v|trial|essai|mod|batch|formula|test|attempt|draft|experiment|take)\.? \d+$|\((?:18|19|20)\d\d\)$/i;
 
 const MIN_SHARE_ROW_COUNT = 3;
+/** "Cologne (100 g)". */
 const ENCLOSED_AMOUNT_PATTERN = /^\D+\(\d[^()%]*\)$/;
 
 function hasAmount(entry: Entry | undefined): entry is RowEntry {
@@ -92,14 +95,14 @@ export function readText(text: string): RawFormula[] {
     };
     formula.rows.push(row);
   }
-  return formulas.filter(({ rows }) => rows.length > 0).map(reopenLeadingPercents);
+  return formulas.filter(({ rows }) => rows.length > 0).map(reclassifyLeadingPercents);
 }
 
 /** A percentage before the amount is a dilution, unless every row has one: then they may be shares. */
-function reopenLeadingPercents(formula: RawFormula): RawFormula {
-  const isOpen = ({ dilutionText, diluentText, percentText }: RawRow): boolean =>
+function reclassifyLeadingPercents(formula: RawFormula): RawFormula {
+  const mayBeShare = ({ dilutionText, diluentText, percentText }: RawRow): boolean =>
     dilutionText !== undefined && diluentText === undefined && percentText === undefined;
-  if (formula.rows.length < MIN_SHARE_ROW_COUNT || !formula.rows.every(isOpen)) return formula;
+  if (formula.rows.length < MIN_SHARE_ROW_COUNT || !formula.rows.every(mayBeShare)) return formula;
   const rows = formula.rows.map((row) => ({
     ...row,
     dilutionText: undefined,

@@ -1,6 +1,6 @@
-import { NUMBER_SOURCE, parseNumber, type DecimalSeparator } from './parse-number';
-import type { RawQuantity } from './raw-import';
-import { findUnit, UNIT_SOURCE, UNITS } from './units';
+import { NUMBER_SOURCE, parseNumber, type DecimalSeparator } from '../parse-number';
+import type { RawQuantity } from '../raw-import';
+import { findUnit, UNIT_SOURCE, UNITS } from '../units';
 
 const PER_QUANTITY_PATTERN = new RegExp(
   String.raw`(?:\/|\b(?:per|for|par|pro))[ _]?(${NUMBER_SOURCE})? ?(${UNIT_SOURCE})(?![a-z])`,

@@ -1,11 +1,11 @@
 import { dilutionPercentSchema } from '@/shared/formulation/records/field-schemas';
-import type { DraftRow } from './draft';
-import { parseSmallNumber } from './parse-number';
-import { findSolvent } from './solvents';
+import type { DraftRow } from '../draft';
+import { parseSmallNumber } from '../parse-number';
+import { findSolvent } from '../solvents';
 
-const NEAT = { dilutionPercent: 100, diluent: 'Alcohol96' } as const;
+export const NEAT = { dilutionPercent: 100, diluent: 'Alcohol96' } as const;
 
-export function settleDilution(
+export function resolveDilution(
   dilutionText: string | undefined,
   diluentText: string | undefined,
 ): Pick<DraftRow, 'dilutionPercent' | 'diluent' | 'fault'> {

@@ -1,14 +1,14 @@
 import { MATERIAL_NAME_MAX_LENGTH } from '@/shared/formulation/records/material';
 import { SIZE_LIMITS } from '@/shared/formulation/size-limits';
-import type { DraftFormula, DraftRow } from './draft';
-import { hasLetters } from './extract-dilution';
-import type { DecimalSeparator } from './parse-number';
-import type { RawFormula, RawRow } from './raw-import';
-import { reachesTotal, settleAmounts, sumAmounts, type Amount } from './settle-amounts';
-import { settleDilution } from './settle-dilution';
-import { settlePercents, type PercentMeaning } from './settle-percents';
-import { findSolvent } from './solvents';
-import { UNITS } from './units';
+import type { DraftFormula, DraftRow } from '../draft';
+import { hasLetters } from '../extract-dilution';
+import type { DecimalSeparator } from '../parse-number';
+import type { RawFormula, RawRow } from '../raw-import';
+import { matchesTotal, resolveAmounts, sumAmounts, type Amount } from './resolve-amounts';
+import { NEAT, resolveDilution } from './resolve-dilution';
+import { classifyPercents, type PercentMeaning } from './classify-percents';
+import { findSolvent } from '../solvents';
+import { UNITS } from '../units';
 
 const MIN_STORED_PARTS = 0.000001;
 const DILUTED_PATTERN = /\b(?:dil|diluted|dilution)\b/i;
@@ -24,69 +24,79 @@ function findUnreadReason(row: RawRow, amount: Amount | undefined): string | und
   return undefined;
 }
 
-function settleRow(row: RawRow, amount: Amount | undefined, meaning: PercentMeaning): DraftRow {
+function resolveRow(row: RawRow, amount: Amount | undefined, meaning: PercentMeaning): DraftRow {
   const { key, sourceText, name, tier, casNumber, mayBeTitle } = row;
   const unreadReason = findUnreadReason(row, amount);
-  const common = {
-    key,
-    sourceText,
-    name,
-    mayBeTitle,
-    parts: unreadReason ? undefined : amount?.value,
-    unit: amount?.unit,
-  };
   const solvent = row.isMaterial ? undefined : findSolvent(name);
+  const parts = unreadReason ? undefined : amount?.value;
+  const unit = amount?.unit;
   if (solvent) {
     // The percentage of "Alcohol 96%" is its grade.
-    return {
-      ...common,
-      ...settleDilution(undefined, undefined),
-      solvent,
-      fault: unreadReason ?? row.fault,
-    };
+    const fault = unreadReason ?? row.fault;
+    return { key, sourceText, name, mayBeTitle, parts, unit, solvent, fault, ...NEAT };
   }
 
   const percentText = meaning === 'share' ? undefined : row.percentText;
-  const dilution = settleDilution(row.dilutionText ?? percentText, row.diluentText);
+  const {
+    dilutionPercent,
+    diluent,
+    fault: dilutionFault,
+  } = resolveDilution(row.dilutionText ?? percentText, row.diluentText);
   const hasUnreadPercent =
     (row.dilutionText !== undefined &&
       percentText !== undefined &&
       percentText !== row.dilutionText) ||
     (!row.isMaterial && name.includes('%'));
   const isDilutionMissing =
-    !row.isMaterial &&
-    dilution.dilutionPercent === 100 &&
-    DILUTED_PATTERN.test(`${name} ${row.note}`);
+    !row.isMaterial && dilutionPercent === 100 && DILUTED_PATTERN.test(`${name} ${row.note}`);
   const faults = [
     unreadReason,
     row.fault,
-    dilution.fault,
-    meaning === 'unclear' ? 'has a percentage that could be its share or its dilution' : undefined,
+    dilutionFault,
+    meaning === 'amountOrDilution'
+      ? 'has a percentage that could be its amount or its dilution'
+      : undefined,
+    meaning === 'shareOrDilution'
+      ? 'has a percentage that could be its share or its dilution'
+      : undefined,
     hasUnreadPercent ? 'has a percentage that could not be read' : undefined,
     isDilutionMissing ? 'is diluted, but does not say how much' : undefined,
   ];
-  return { ...common, ...dilution, tier, casNumber, fault: faults.find(Boolean) };
+  const fault = faults.find(Boolean);
+  return {
+    key,
+    sourceText,
+    name,
+    mayBeTitle,
+    parts,
+    unit,
+    dilutionPercent,
+    diluent,
+    tier,
+    casNumber,
+    fault,
+  };
 }
 
-export function settleFormula(
+export function resolveFormula(
   formula: RawFormula,
   key: string,
   separator: DecimalSeparator,
 ): DraftFormula {
-  const { amounts, statedTotal } = settleAmounts(formula, separator);
+  const { amounts, statedTotal } = resolveAmounts(formula, separator);
   const [firstRow, ...otherRows] = formula.rows;
-  const reachesTotalWithoutFirstRow =
-    statedTotal !== undefined && reachesTotal(sumAmounts(amounts.slice(1)), statedTotal);
-  if (firstRow?.mayBeTitle && reachesTotalWithoutFirstRow) {
-    return settleFormula(
+  const matchesTotalWithoutFirstRow =
+    statedTotal !== undefined && matchesTotal(sumAmounts(amounts.slice(1)), statedTotal);
+  if (firstRow?.mayBeTitle && matchesTotalWithoutFirstRow) {
+    return resolveFormula(
       { ...formula, name: firstRow.sourceText, rows: otherRows },
       key,
       separator,
     );
   }
-  const meanings = settlePercents(formula.rows, amounts, statedTotal);
+  const meanings = classifyPercents(formula.rows, amounts, statedTotal);
   const rows = formula.rows.map((row, index) =>
-    settleRow(row, amounts[index], meanings[index] ?? 'dilution'),
+    resolveRow(row, amounts[index], meanings[index] ?? 'dilution'),
   );
   const baseUnits = rows.flatMap(({ unit }) => (unit ? UNITS[unit].base : []));
   const isByVolume =

@@ -6,17 +6,17 @@ import {
   materialSchema,
   TIER_DEFAULTS,
 } from '@/shared/formulation/records/material';
-import type { DraftMaterial } from './draft';
-import { findCasNumber } from './find-cas-number';
-import { findFamily, findTier, isPlaceholder } from './labels';
-import { parseNumber, parseSmallNumber, type DecimalSeparator } from './parse-number';
-import type { RawMaterial, RawQuantity, TableColumn } from './raw-import';
-import { settleDilution } from './settle-dilution';
-import { convertToGrams, findPricedQuantity, splitPrice } from './settle-price';
-import { findSolvent } from './solvents';
-import { COLUMN_LABELS, type ColumnRole } from './table/column-roles';
-import { isExportedMaterial, readNameCells } from './table/read-table-row';
-import { findUnit, splitQuantity } from './units';
+import type { DraftMaterial } from '../draft';
+import { findCasNumber } from '../find-cas-number';
+import { findFamily, findTier, isPlaceholder } from '../labels';
+import { parseNumber, parseSmallNumber, type DecimalSeparator } from '../parse-number';
+import type { RawMaterial, RawQuantity, TableColumn } from '../raw-import';
+import { resolveDilution } from './resolve-dilution';
+import { convertToGrams, findPricedQuantity, splitPrice } from './parse-price';
+import { findSolvent } from '../solvents';
+import { COLUMN_LABELS, type ColumnRole } from '../table/column-roles';
+import { isExportedMaterial, readNameCells } from '../table/read-table-row';
+import { findUnit, splitQuantity } from '../units';
 
 const MATERIAL = materialSchema.shape;
 const INVENTORY = inventoryEntrySchema.shape;
@@ -34,7 +34,7 @@ function splitList(cell: string, isVerbatim: boolean): string[] {
     .filter(Boolean);
 }
 
-export function settleMaterial(
+export function resolveMaterial(
   { key, cells, hasExtraCells }: RawMaterial,
   columns: TableColumn[],
   separator: DecimalSeparator,
@@ -59,7 +59,7 @@ export function settleMaterial(
   }
 
   const { name, dilutionText, diluentText, fault } = readNameCells(cells);
-  const dilution = settleDilution(dilutionText, dilutionText && diluentText);
+  const dilution = resolveDilution(dilutionText, dilutionText && diluentText);
   const defaultTier = findTier(cells.tier ?? '');
   const specificGravity = readCell('density', MATERIAL.specificGravity, (cell) =>
     parseSmallNumber(cell.replace(/ ?g ?\/ ?(?:ml|cm[3³])$/i, '')),

@@ -1,7 +1,7 @@
 import { roundHalfUp, sumBy } from '@/shared/formulation/arithmetic';
-import { parseNumber, type DecimalSeparator } from './parse-number';
-import type { RawFormula, RawQuantity } from './raw-import';
-import { UNITS, type Unit } from './units';
+import { parseNumber, type DecimalSeparator } from '../parse-number';
+import type { RawFormula, RawQuantity } from '../raw-import';
+import { UNITS, type Unit } from '../units';
 
 export interface Amount {
   value: number;
@@ -12,7 +12,7 @@ export interface Amount {
 const TOTAL_TOLERANCE = 0.0005;
 const CONVERSION_DECIMALS = 9;
 
-export function reachesTotal(sum: number, total: number): boolean {
+export function matchesTotal(sum: number, total: number): boolean {
   return Math.abs(sum - total) <= total * TOTAL_TOLERANCE;
 }
 
@@ -24,7 +24,7 @@ export function sumAmounts(amounts: (Amount | undefined)[]): number {
  * Returns each row's amount and the stated total. A bare number takes the other rows' unit, and
  * units of one kind (mg beside g) are converted to their base unit.
  */
-export function settleAmounts(
+export function resolveAmounts(
   { rows, total }: RawFormula,
   separator: DecimalSeparator,
 ): { amounts: (Amount | undefined)[]; statedTotal?: number } {
@@ -35,7 +35,8 @@ export function settleAmounts(
   function convert(quantity: RawQuantity | undefined, isTotal = false): Amount | undefined {
     const value = quantity && parseNumber(quantity.text, separator);
     if (!quantity || value === undefined) return undefined;
-    if (!quantity.unit || !commonUnit) return { value, unit: quantity.unit ?? commonUnit };
+    if (!quantity.unit || !commonUnit || quantity.unit === commonUnit)
+      return { value, unit: quantity.unit ?? commonUnit };
     const { base, factor } = UNITS[quantity.unit];
     const unit = base === UNITS[commonUnit].base ? commonUnit : base;
     if (isTotal && unit !== commonUnit) return undefined;

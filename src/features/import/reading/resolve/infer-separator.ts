@@ -3,13 +3,13 @@ import {
   findProvenSeparators,
   isAmbiguousNumber,
   type DecimalSeparator,
-} from './parse-number';
-import type { RawFormula, RawImport, RawQuantity } from './raw-import';
-import { reachesTotal, settleAmounts, sumAmounts } from './settle-amounts';
-import { splitPrice } from './settle-price';
-import { splitQuantity } from './units';
+} from '../parse-number';
+import type { RawFormula, RawImport, RawQuantity } from '../raw-import';
+import { matchesTotal, resolveAmounts, sumAmounts } from './resolve-amounts';
+import { splitPrice } from './parse-price';
+import { splitQuantity } from '../units';
 
-interface SettledSeparator {
+interface InferredSeparator {
   separator: DecimalSeparator;
   /** Set when `separator` is provisional. */
   ambiguousText?: string;
@@ -41,10 +41,10 @@ function listSmallTexts({ formulas, materials }: RawImport): string[] {
   return [...rowTexts, ...densityTexts].filter((text) => text !== undefined);
 }
 
-function reachesEveryTotal(formulas: RawFormula[], separator: DecimalSeparator): boolean {
+function matchesEveryTotal(formulas: RawFormula[], separator: DecimalSeparator): boolean {
   return formulas.every((formula) => {
-    const { amounts, statedTotal } = settleAmounts(formula, separator);
-    return statedTotal === undefined || reachesTotal(sumAmounts(amounts), statedTotal);
+    const { amounts, statedTotal } = resolveAmounts(formula, separator);
+    return statedTotal === undefined || matchesTotal(sumAmounts(amounts), statedTotal);
   });
 }
 
@@ -56,7 +56,7 @@ function isScaleReading({ text, unit }: RawQuantity, quantities: RawQuantity[]):
 }
 
 /** Decides what "1,000" means from the stated totals, then from the other numbers. */
-export function settleSeparator(rawImport: RawImport): SettledSeparator {
+export function inferSeparator(rawImport: RawImport): InferredSeparator {
   if (rawImport.decimalSeparator) return { separator: rawImport.decimalSeparator };
   const quantities = listQuantities(rawImport);
   const ambiguousQuantities = quantities.filter(({ text }) => isAmbiguousNumber(text));
@@ -66,11 +66,11 @@ export function settleSeparator(rawImport: RawImport): SettledSeparator {
 
   const texts = quantities.map(({ text }) => text);
   const provenSeparators = findProvenSeparators(texts, listSmallTexts(rawImport));
-  const reachingSeparators = DECIMAL_SEPARATORS.filter((separator) =>
-    reachesEveryTotal(rawImport.formulas, separator),
+  const matchingSeparators = DECIMAL_SEPARATORS.filter((separator) =>
+    matchesEveryTotal(rawImport.formulas, separator),
   );
   const [separator] =
-    [reachingSeparators, provenSeparators].find(({ length }) => length === 1) ?? [];
+    [matchingSeparators, provenSeparators].find(({ length }) => length === 1) ?? [];
   if (separator) return { separator };
   if (provenSeparators.length === 0 && isScaleReading(ambiguous, quantities))
     return { separator: '.' };
