@@ -1,9 +1,10 @@
 import { buildFormula, buildInventoryEntry, buildMaterial } from '@test/builders';
 import { createTestWorkspace } from '@test/create-test-workspace';
+import { expectStoreToMatchDatabase } from '@test/read-workspace-content';
 import { readBackup } from '../backup/read-backup';
 import { writeBackup } from '../backup/write-backup';
 import { selectCustomMaterials } from '../repositories/material-repository';
-import { loadWorkspaceState, type Workspace } from '../workspace/workspace';
+import type { Workspace } from '../workspace/workspace';
 import { deleteMaterial } from './delete-material';
 import { saveMaterial } from './save-material';
 import { undeleteMaterial } from './undelete-material';
@@ -17,13 +18,9 @@ const records = {
 };
 
 /** Returns the stored data, after checking that the store agrees with it. */
-function readStoredData({ services, store }: Workspace) {
-  const { materialsById, inventoryByMaterialId } = loadWorkspaceState(
-    services,
-    store.getState().database,
-  );
-  expect(store.getState().materialsById).toEqual(materialsById);
-  expect(store.getState().inventoryByMaterialId).toEqual(inventoryByMaterialId);
+function readStoredData(workspace: Workspace) {
+  expectStoreToMatchDatabase(workspace);
+  const { materialsById, inventoryByMaterialId } = workspace.store.getState();
   return { materialsById, inventoryByMaterialId };
 }
 

@@ -48,6 +48,25 @@ export function assertAccordLinks(formulasById: FormulasById): void {
   for (const formula of formulasById.values()) measureDepth(formula, []);
 }
 
+/** Refuses a formula that passes `SIZE_LIMITS.rowsWithAccords`, which also ends its traversal. */
+export function assertRowsWithAccords(formulasById: FormulasById): void {
+  for (const formula of formulasById.values()) {
+    const members = new Set([formula]);
+    let rowCount = 0;
+    // A Set's iteration also visits the members that are added during it.
+    for (const { items } of members) {
+      rowCount += items.length;
+      if (rowCount > SIZE_LIMITS.rowsWithAccords) {
+        refuseFormula(formula, 'a formula and its accords can have at most 3,000 rows together');
+      }
+      for (const item of items) {
+        const accord = 'accordFormulaId' in item && formulasById.get(item.accordFormulaId);
+        if (accord) members.add(accord);
+      }
+    }
+  }
+}
+
 function refuseFormula(formula: Formula, fault: string): never {
   throw new RefusalError(`Formula ${formatFormulaName(formula)}: ${fault}.`);
 }

@@ -12,7 +12,11 @@ import { SIZE_LIMITS } from '@/shared/formulation/size-limits';
 import { RefusalError } from '@/shared/refusal-error';
 import { BUILT_IN_MATERIALS } from '../reference/built-in-materials';
 import { runStepsSync, scaleSteps, type Steps } from '../workspace/steps';
-import { assertAccordLinks, assertParentLinks } from './assert-formula-links';
+import {
+  assertAccordLinks,
+  assertParentLinks,
+  assertRowsWithAccords,
+} from './assert-formula-links';
 import type { Backup } from './backup';
 import { getTextField, labelRecord, parseBackupRecord } from './parse-backup-record';
 import { parseBackupSections } from './parse-backup-sections';
@@ -52,6 +56,7 @@ export function* readBackupInSteps(text: string): Steps<Backup> {
   assertParentLinks(formulasById);
   yield* scaleSteps(attachItems(sections.items, formulasById, materialsById), 0.2, 0.9);
   assertAccordLinks(formulasById);
+  assertRowsWithAccords(formulasById);
 
   const evaluations = readSection<Evaluation>(sections.evaluations, {
     ...describeFormulaSection('Evaluation', formulasById),

@@ -41,6 +41,24 @@ export function selectUsageDepth(database: Database, accordId: string): number {
 }
 
 /**
+ * Returns the most rows that the formula, or any formula that contains it, has together with its
+ * accords. An accord counts once, however often it is used.
+ */
+export function selectMaxRowsWithAccords(database: Database, formulaId: string): number {
+  const row = database.getFirst<{ rowCount: number }>(
+    `WITH RECURSIVE containers (id) AS (
+       SELECT ? UNION SELECT formula_id FROM accord_usages JOIN containers ON accord_id = id
+     ), members (container_id, id) AS (
+       SELECT id, id FROM containers
+       UNION SELECT container_id, accord_id FROM accord_usages JOIN members ON formula_id = id
+     ) SELECT sum(item_count) AS rowCount FROM members CROSS JOIN formulas USING (id)
+     GROUP BY container_id ORDER BY rowCount DESC LIMIT 1`,
+    [formulaId],
+  );
+  return row?.rowCount ?? 0;
+}
+
+/**
  * Brings the reverse indexes in line with `formula.items`. It finds the outdated material entries
  * through the stored rows, so it runs before those are replaced.
  */

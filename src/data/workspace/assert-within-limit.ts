@@ -3,6 +3,7 @@ import { RefusalError } from '@/shared/refusal-error';
 
 const LIMIT_MESSAGES = {
   rowsPerFormula: 'A formula can have at most 500 rows',
+  rowsWithAccords: 'A formula and its accords can have at most 3,000 rows together',
   formulas: 'Mouillette holds at most 20,000 formulas',
   materials: 'Mouillette holds at most 20,000 materials of your own',
   rowsPerWorkspace: 'Mouillette holds at most 300,000 rows across all formulas',

@@ -5,7 +5,7 @@ import { parseRecord } from '@/shared/formulation/records/parse-record';
 import { SIZE_LIMITS } from '@/shared/formulation/size-limits';
 import { RefusalError } from '@/shared/refusal-error';
 import { selectFormulaCounts, upsertFormula } from '../repositories/formula-repository';
-import { selectUsageDepth } from '../repositories/usage-repository';
+import { selectMaxRowsWithAccords, selectUsageDepth } from '../repositories/usage-repository';
 import { assertWithinLimit } from './assert-within-limit';
 import { createCatalog } from './load-composition';
 import type { WorkspaceState } from './workspace';
@@ -25,6 +25,16 @@ export function writeFormula(state: WorkspaceState, formula: Formula, previous?:
         : parseRecord(formulaItemSchema, { ...item, formulaId: formula.id }),
     ),
   };
+  upsertFormula(state.database, validFormula);
+
+  const hasGrown = !previous || formula.items.length > previous.items.length;
+  // Checked before the formula is composed, since this limit is what bounds that work.
+  if (
+    hasGrown ||
+    formula.items.some((item) => 'accordFormulaId' in item && !storedItems.has(item))
+  ) {
+    assertWithinLimit('rowsWithAccords', selectMaxRowsWithAccords(state.database, formula.id));
+  }
   const { accordDepth } = composeFormula(validFormula, createCatalog(state));
   if (
     accordDepth > 0 &&
@@ -32,9 +42,8 @@ export function writeFormula(state: WorkspaceState, formula: Formula, previous?:
   ) {
     throw new RefusalError(`Accords can nest at most ${SIZE_LIMITS.accordDepth} deep`);
   }
-  upsertFormula(state.database, validFormula);
 
-  if (!previous || formula.items.length > previous.items.length) {
+  if (hasGrown) {
     const { formulaCount, itemCount } = selectFormulaCounts(state.database);
     assertWithinLimit('formulas', formulaCount);
     assertWithinLimit('rowsPerWorkspace', itemCount);
