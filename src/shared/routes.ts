@@ -15,6 +15,10 @@ export function getSheetHref(formulaId: string, sheet: FormulaSheet): Href {
   return { pathname: `/sheets/${sheet}`, params: { formulaId } };
 }
 
+export function getBatchRecordHref(batchId: string): Href {
+  return { pathname: '/batches/[batchId]', params: { batchId } };
+}
+
 /** The material's detail, or one of its pages. */
 export function getMaterialHref(materialId: string, page?: MaterialPage): Href {
   return { pathname: `/materials/[materialId]${page ? `/${page}` : ''}`, params: { materialId } };
