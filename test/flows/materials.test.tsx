@@ -107,6 +107,15 @@ describe('detail', () => {
     expect(readFormula('Eau')?.items).toMatchObject([{ materialId: 'lemon', tier: 'Top' }]);
   });
 
+  test('starts a new formula with the material', async () => {
+    await renderApp('/materials/lemon');
+    await pressControl('Add to a formula');
+    await pressControl('New formula');
+    fillField('Name', 'Eau');
+    await pressControl('Create formula');
+    expect(screen.getByLabelText(/^Parts of Lemon/)).toBeOnTheScreen();
+  });
+
   test('duplicates a built-in material as a custom one', async () => {
     const { database } = await renderApp('/materials/lemon');
     await pressControl('Duplicate as custom');

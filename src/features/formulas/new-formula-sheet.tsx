@@ -5,6 +5,7 @@ import { selectPreference } from '@/data/repositories/preference-repository';
 import { useLiveQuery } from '@/data/workspace/use-query';
 import { useRunAction } from '@/data/workspace/use-run-action';
 import { validateInput } from '@/shared/format/validate-input';
+import { getMaterialSource } from '@/shared/formulation/material-source';
 import { FORMULA_NAME_MAX_LENGTH, formulaHeaderSchema } from '@/shared/formulation/records/formula';
 import { getFormulaHref } from '@/shared/routes';
 import { Button } from '@/shared/ui/button';
@@ -15,8 +16,10 @@ import { Section } from '@/shared/ui/section';
 import { Sheet } from '@/shared/ui/sheet';
 import { TextField } from '@/shared/ui/text-field';
 
-export function NewFormulaSheet(): ReactElement {
+/** `materialId`, when given, becomes the formula's first row. */
+export function NewFormulaSheet({ materialId = '' }: { materialId?: string }): ReactElement {
   const runAction = useRunAction();
+  const material = useLiveQuery(({ materialsById }) => materialsById.get(materialId));
   const lastPartsBasis = useLiveQuery(({ database }) =>
     selectPreference(database, 'lastPartsBasis'),
   );
@@ -32,12 +35,17 @@ export function NewFormulaSheet(): ReactElement {
   function submitFormula(): void {
     const validation = validateInput(formulaHeaderSchema.shape.name, name);
     if (!validation.isValid) return setNameError(validation.message);
-    const result = runAction(createFormula, name, partsBasis);
+    const sources = material ? [getMaterialSource(material)] : [];
+    const result = runAction(createFormula, name, partsBasis, sources);
     if (result.isSaved) router.replace(getFormulaHref(result.value));
   }
 
   return (
-    <Sheet title="New formula" footer={<Button label="Create formula" onPress={submitFormula} />}>
+    <Sheet
+      title="New formula"
+      subtitle={material && `Starts with ${material.name}`}
+      footer={<Button label="Create formula" onPress={submitFormula} />}
+    >
       <TextField
         label="Name"
         value={name}

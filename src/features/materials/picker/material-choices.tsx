@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Composition } from '@/shared/formulation/composition';
+import { getMaterialSource } from '@/shared/formulation/material-source';
 import type { Material } from '@/shared/formulation/records/material';
 import { SPACING } from '@/shared/theme/tokens';
 import { ChipScroller } from '@/shared/ui/chip';
@@ -13,7 +14,7 @@ import type { MaterialFilter } from '../list/search-materials';
 import { useMaterialSearch } from '../list/use-material-search';
 import { MaterialChip } from '../material-chip';
 import { suggestPairings } from './suggest-pairings';
-import { getMaterialSource, type Selection } from './use-selection';
+import type { Selection } from './use-selection';
 
 interface MaterialChoicesProps {
   filter: MaterialFilter;

@@ -4,6 +4,7 @@ import type { PickerRequest } from '@/data/requests/request';
 import { useOpenRequest, useRequest } from '@/data/requests/use-request';
 import { loadComposition } from '@/data/workspace/load-composition';
 import { useFocusedQuery } from '@/data/workspace/use-query';
+import { getMaterialSource } from '@/shared/formulation/material-source';
 import { Button } from '@/shared/ui/button';
 import { EmptyState } from '@/shared/ui/empty-state';
 import { BackHeader } from '@/shared/ui/header';
@@ -19,7 +20,7 @@ import { FormulaChoiceList } from '../list/formula-choice-list';
 import { ListControls } from '../list/list-controls';
 import { MaterialChoices } from './material-choices';
 import { SolventChoices } from './solvent-choices';
-import { getMaterialSource, useSelection, type Selection } from './use-selection';
+import { useSelection, type Selection } from './use-selection';
 
 const TABS = ['Materials', 'Accords', 'Solvents'] as const;
 const TAB_OPTIONS = TABS.map((value) => ({ value, label: value }));

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { PickerRequest } from '@/data/requests/request';
 import type { FormulaItem, ItemSource } from '@/shared/formulation/records/formula-item';
-import type { Material } from '@/shared/formulation/records/material';
 import { goBack } from '@/shared/ui/go-back';
 import { useDiscardGuard } from '@/shared/ui/use-discard-guard';
 import type { RowState } from '../list/catalog-row';
@@ -14,10 +13,6 @@ export interface Selection {
   confirm(): void;
   /** Asks before a selection is abandoned; for the caller to render. */
   dialog: ReactElement | null;
-}
-
-export function getMaterialSource({ id, defaultTier }: Material): ItemSource {
-  return { materialId: id, tier: defaultTier };
 }
 
 function getSourceKey(source: ItemSource): string {

@@ -1,20 +1,22 @@
 import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { addRows } from '@/data/actions/add-rows';
 import { selectMaterialUsages } from '@/data/repositories/usage-repository';
 import { useFocusedQuery } from '@/data/workspace/use-query';
 import { useRunAction } from '@/data/workspace/use-run-action';
+import { getMaterialSource } from '@/shared/formulation/material-source';
 import type { Material } from '@/shared/formulation/records/material';
 import { getFormulaHref } from '@/shared/routes';
 import { Button } from '@/shared/ui/button';
 import { EmptyState } from '@/shared/ui/empty-state';
 import { BackHeader } from '@/shared/ui/header';
+import { IconButton } from '@/shared/ui/icon-button';
 import { Screen } from '@/shared/ui/screen';
 import { SearchField } from '@/shared/ui/search-field';
 import { useShowToast } from '@/shared/ui/toast-context';
 import { FormulaChoiceList } from '../list/formula-choice-list';
 import { ListControls } from '../list/list-controls';
-import { getMaterialSource } from '../picker/use-selection';
 import { useRunOnce } from '../use-run-once';
 
 export function AddToFormulaScreen({ material }: { material: Material }): ReactElement {
@@ -32,12 +34,21 @@ export function AddToFormulaScreen({ material }: { material: Material }): ReactE
     return true;
   }
 
+  function openNewFormula(): void {
+    router.replace({ pathname: '/sheets/new-formula', params: { materialId: material.id } });
+  }
+
   return (
     <Screen
       isScrollable={false}
       header={
         <>
-          <BackHeader title="Add to a formula" />
+          <BackHeader
+            title="Add to a formula"
+            actions={
+              <IconButton icon={Plus} label="Add to a new formula" onPress={openNewFormula} />
+            }
+          />
           <ListControls>
             <SearchField label="Formula name" value={query} onChange={setQuery} />
           </ListControls>
@@ -54,9 +65,9 @@ export function AddToFormulaScreen({ material }: { material: Material }): ReactE
         emptyState={
           <EmptyState
             title="No formulas yet"
-            message="Start a formula, then add this material to it."
+            message={`Start your first one with ${material.name}.`}
           >
-            <Button label="New formula" onPress={() => router.push('/sheets/new-formula')} />
+            <Button label="New formula" icon={Plus} onPress={openNewFormula} />
           </EmptyState>
         }
       />
