@@ -10,10 +10,12 @@ import { Icon } from '@/shared/ui/icon';
 import { Column } from '@/shared/ui/layout';
 import { ListRow } from '@/shared/ui/list-row';
 import { SectionHeader } from '@/shared/ui/section';
+import { Text } from '@/shared/ui/text';
 import { Touchable } from '@/shared/ui/touchable';
 import { VirtualList } from '@/shared/ui/virtual-list';
 import { useFormatter } from '@/shared/use-formatter';
 import { DeltaRow } from './delta-row';
+import { describeRescaling } from './describe-rescaling';
 
 type ListItem = { kind: 'changed' | 'unchanged'; delta: MaterialDelta } | { kind: 'toggle' };
 
@@ -29,6 +31,7 @@ export function DeltaList({ deltas, header, footer }: DeltaListProps): ReactElem
   const [isExpanded, setIsExpanded] = useState(false);
   const changed = deltas.filter((delta) => delta.isChanged);
   const unchanged = deltas.filter((delta) => !delta.isChanged);
+  const rescaling = describeRescaling(deltas);
   const maxPoints = Math.abs(changed[0]?.points ?? 0);
   const items: ListItem[] = [
     ...changed.map((delta) => ({ kind: 'changed' as const, delta })),
@@ -74,6 +77,11 @@ export function DeltaList({ deltas, header, footer }: DeltaListProps): ReactElem
           {changed.length > 0 && (
             <SectionHeader title={`${changed.length} changed`} detail="B − A, points" />
           )}
+          {rescaling !== undefined && (
+            <Text variant="secondary" color="textMuted" style={styles.rescaling}>
+              {rescaling}
+            </Text>
+          )}
           {changed.length === 0 && unchanged.length > 0 && (
             <SectionHeader title="Same materials, same shares" />
           )}
@@ -89,4 +97,7 @@ export function DeltaList({ deltas, header, footer }: DeltaListProps): ReactElem
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingBottom: SPACING.sm } });
+const styles = StyleSheet.create({
+  header: { paddingBottom: SPACING.sm },
+  rescaling: { paddingHorizontal: SPACING.xs },
+});
