@@ -61,7 +61,7 @@ export function useDeleteFormula(onDeleted?: () => void): FormulaDeletion {
   ) : (
     <Dialog
       title={`Delete ${pending.name}?`}
-      message="Its rows, evaluations and batch records go with it. Other trials stay."
+      message="Its rows, evaluations and batch records go with it. Any other trials stay."
       actions={[{ label: 'Delete', variant: 'danger', onPress: () => confirmDeletion(pending) }]}
       onClose={closeDialog}
     />

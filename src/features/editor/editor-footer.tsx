@@ -60,7 +60,7 @@ export function EditorFooter({ formula }: { formula: Formula }): ReactElement {
         <Button
           label="Normalize"
           variant="secondary"
-          isDisabled={totalParts === targetTotal}
+          isDisabled={totalParts === targetTotal || formula.items.length === 0}
           onPress={() => runAction(normalizeFormula, formulaId)}
         />
         <Button

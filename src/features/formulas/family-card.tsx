@@ -49,7 +49,7 @@ export function FamilyCard({
               {formula.name}
             </Text>
             <Text variant="secondary" color="textMuted">
-              {kindName} · {formatCount(neatMaterials.length, 'material')}
+              {kindName} · {formatCount(neatMaterials.length, 'material').replace(' ', '\u00A0')}
             </Text>
             <Row gap="xs" isWrapping style={styles.tags}>
               <Tag label={formatTrialLabel(formula)} />

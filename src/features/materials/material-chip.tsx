@@ -10,7 +10,20 @@ interface MaterialChipProps {
   onPress(): void;
 }
 
+/** A built-in name is unique without its bracketed origin or grade; a custom one may not be. */
+export function getChipLabel({ name, isCustom }: Material): string {
+  return isCustom ? name : name.replace(/ \(.*\)$/, '');
+}
+
 export function MaterialChip({ material, ...props }: MaterialChipProps): ReactElement {
   const { icon, color } = FAMILY_EMBLEMS[material.family];
-  return <Chip label={material.name} icon={icon} iconColor={color} {...props} />;
+  return (
+    <Chip
+      label={getChipLabel(material)}
+      accessibilityLabel={material.name}
+      icon={icon}
+      iconColor={color}
+      {...props}
+    />
+  );
 }

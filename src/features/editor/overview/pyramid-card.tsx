@@ -39,7 +39,7 @@ export function PyramidCard({ composition }: { composition: Composition }): Reac
       </Column>
       <Divider />
       <Row>
-        <Text variant="secondary" color="textMuted" isFlexible>
+        <Text variant="secondary" color="textMuted" isFlexible style={styles.summary}>
           {isAccord ? 'An accord has no tier targets' : summary}
         </Text>
         <TextButton
@@ -55,4 +55,5 @@ export function PyramidCard({ composition }: { composition: Composition }): Reac
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: SPACING.md, paddingBottom: 0 },
   bars: { paddingBottom: SPACING.md },
+  summary: { paddingVertical: SPACING.sm },
 });

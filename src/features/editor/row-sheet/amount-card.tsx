@@ -11,6 +11,7 @@ import { useFormatter } from '@/shared/use-formatter';
 import { formatShares } from '../format-shares';
 import { PercentDialog } from './percent-dialog';
 
+const SHARE_DIGIT_COUNT = 4;
 const shareSchema = createRangeSchema(0, 100);
 
 export function AmountCard({ row }: { row: ComposedRow }): ReactElement {
@@ -44,7 +45,7 @@ export function AmountCard({ row }: { row: ComposedRow }): ReactElement {
           title="Set share"
           message="The other unlocked rows make room and keep their ratios. The total stays the same."
           label="Share"
-          value={row.share}
+          value={Number(row.share.toPrecision(SHARE_DIGIT_COUNT))}
           schema={shareSchema}
           onConfirm={(share) => runAction(setRowShare, formulaId, itemId, share)}
           onClose={() => setIsShareOpen(false)}

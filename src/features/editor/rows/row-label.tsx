@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.sm,
   },
   title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  name: { flexShrink: 1 },
+  name: { maxWidth: '100%' },
 });

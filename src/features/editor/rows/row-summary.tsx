@@ -18,8 +18,14 @@ interface RowSummaryProps {
 }
 
 /** The line above the rows. In a long formula, it leads to a ceiling badge that is out of view. */
-export function RowSummary({ formulaId, entries, onShowEntry }: RowSummaryProps): ReactElement {
+export function RowSummary({
+  formulaId,
+  entries,
+  onShowEntry,
+}: RowSummaryProps): ReactElement | null {
   const { formatCount } = useFormatter();
+  if (entries.length === 0) return null;
+
   const rowEntries = entries.filter((entry) => entry.type === 'row');
   const overCeilingCount = new Set(rowEntries.flatMap((entry) => entry.overCeilingMaterials)).size;
   const firstOverCeilingIndex = entries.findIndex(

@@ -8,6 +8,7 @@ import { Chip } from '@/shared/ui/chip';
 import { Section } from '@/shared/ui/section';
 import { ChipGroup } from '../chip-group';
 import { FormTextField } from '../fields/form-fields';
+import { getChipLabel } from '../material-chip';
 import { useMaterials } from '../use-material';
 import type { MaterialForm } from './material-form-schema';
 
@@ -64,13 +65,13 @@ function PairingField({ form: { control } }: { form: MaterialForm }): ReactEleme
 
   return (
     <ChipGroup>
-      {pairings.map(({ id, name }) => (
+      {pairings.map((pairing) => (
         <Chip
-          key={id}
-          label={name}
-          accessibilityLabel={`Remove ${name}`}
+          key={pairing.id}
+          label={getChipLabel(pairing)}
+          accessibilityLabel={`Remove ${pairing.name}`}
           icon={X}
-          onPress={() => onChange(pairingIds.filter((pairingId) => pairingId !== id))}
+          onPress={() => onChange(pairingIds.filter((id) => id !== pairing.id))}
         />
       ))}
       <Chip label="Add pairings" icon={Plus} isDashed onPress={choosePairings} />

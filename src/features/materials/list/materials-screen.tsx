@@ -59,10 +59,16 @@ export function MaterialsScreen(): ReactElement {
 function HeaderActions(): ReactElement {
   return (
     <Row gap="xs">
-      <IconButton icon={Download} label="Import materials" onPress={() => router.push('/import')} />
+      <IconButton
+        icon={Download}
+        label="Import materials"
+        variant="tonal"
+        onPress={() => router.push('/import')}
+      />
       <IconButton
         icon={Share}
         label="Export materials"
+        variant="tonal"
         onPress={() => router.push('/sheets/export-materials')}
       />
       <IconButton
