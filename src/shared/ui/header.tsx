@@ -17,7 +17,7 @@ interface HeaderProps {
 export function TabHeader({ title, actions }: HeaderProps): ReactElement {
   return (
     <Row style={styles.tabHeader}>
-      <Text role="heading" variant="screenTitle" isFlexible>
+      <Text role="heading" variant="screenTitle" numberOfLines={1} adjustsFontSizeToFit isFlexible>
         {title}
       </Text>
       {actions}
