@@ -1,4 +1,4 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 import { selectFormulaCounts } from '@/data/repositories/formula-repository';
 import { selectCustomMaterials } from '@/data/repositories/material-repository';
 import { selectInventory } from '@/data/repositories/inventory-repository';
@@ -117,7 +117,7 @@ test('refuses a file of more than 10 MB', async () => {
 
 test('hands a backup to the backup import', async () => {
   await chooseFile({ name: 'backup.json', content: '{"schemaVersion": 1}' });
-  expect(screen).toHavePathname('/backup-import');
+  await waitFor(() => expect(screen).toHavePathname('/backup-import'));
 });
 
 test('shares the materials as CSV', async () => {

@@ -27,7 +27,11 @@ export function describeFormula(
 ): string {
   const rowCount = formatter.formatCount(importedRows.length, 'row');
   const versionLabel = version && /^\d+$/.test(version) ? `Trial ${version}` : version;
-  return [versionLabel, rowCount, `total ${formatter.formatNumber(totalParts, 3)}`]
+  const newRowCount = importedRows.filter(
+    ({ match, solvent }) => !match.material && !solvent,
+  ).length;
+  const newRowLabel = newRowCount > 0 && `${formatter.formatNumber(newRowCount)} new`;
+  return [versionLabel, rowCount, newRowLabel, `total ${formatter.formatNumber(totalParts, 3)}`]
     .filter(Boolean)
     .join(' · ');
 }
