@@ -1,25 +1,25 @@
 import { expect } from '@playwright/test';
+import { pressButton } from './support/press-button';
 import { test } from './support/test';
 
 test('materials: a material made in the picker joins the formula and cannot be deleted', async ({
   page,
 }) => {
-  const pressButton = (name: string | RegExp) => page.getByRole('button', { name }).click();
   await page.goto('/formulas/blank?workspace=sample');
-  await pressButton('Add material');
+  await pressButton(page, 'Add material');
   await page.getByRole('textbox', { name: 'Name, CAS or smell' }).fill('Citral');
-  await pressButton('New material');
-  await pressButton('Use it');
+  await pressButton(page, 'New material');
+  await pressButton(page, 'Use it');
   await page.getByRole('radio', { name: 'Top' }).click();
-  await pressButton('Save material');
-  await pressButton('Add 1 material');
+  await pressButton(page, 'Save material');
+  await pressButton(page, 'Add 1 material');
   await expect(page.getByRole('textbox', { name: 'Parts of Citral' })).toBeVisible();
 
-  await pressButton('Back');
+  await pressButton(page, 'Back');
   await page.getByRole('tab', { name: 'Materials' }).click();
   await page.getByRole('textbox', { name: 'Name, CAS or smell' }).fill('5392-40-5');
-  await pressButton(/^Citral/);
-  await pressButton('Delete material');
+  await pressButton(page, /^Citral/);
+  await pressButton(page, 'Delete material');
   await expect(page.getByText('It is used in “Winter idea”')).toBeVisible();
 });
 

@@ -1,10 +1,19 @@
+import { readdirSync } from 'node:fs';
+import { join, parse } from 'node:path';
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 import type { Formula } from '@/shared/formulation/records/formula';
 
-const FORMULA_TOOLS = ['', '/batch', '/weighing', '/bench', '/compare', '/evaluations', '/safety'];
+/** Returns the path of each route in the directory, relative to it, so that new routes are visited too. */
+function listSubroutes(directory: string) {
+  return readdirSync(join(__dirname, '../src/app', directory)).map((fileName) =>
+    fileName === 'index.tsx' ? '' : `/${parse(fileName).name}`,
+  );
+}
+
+const FORMULA_TOOLS = listSubroutes('formulas/[formulaId]');
 const FORMULA_SHEETS = ['balance', 'export', 'formula-menu', 'maceration'];
-const MATERIAL_PAGES = ['', '/edit', '/shelf', '/formulas', '/add-to-formula'];
+const MATERIAL_PAGES = listSubroutes('materials/[materialId]');
 
 // A bare "undefined" is a valid prop of react-native-screens.
 const BROKEN_VALUE_PATTERN = /NaN|Infinity|∞|Invalid Date|.undefined|undefined./;

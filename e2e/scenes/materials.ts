@@ -89,10 +89,10 @@ const detailScenes: Scene[] = [
     name: 'materials-usage-none-estimated',
     url: '/materials/estimated?formulaId=cologne&workspace=sample',
   },
-  { name: 'materials-shelf', url: '/materials/ambroxan/shelf?workspace=sample' },
+  { name: 'materials-inventory', url: '/materials/ambroxan/inventory?workspace=sample' },
   {
-    name: 'materials-shelf-errors',
-    url: '/materials/vetiver/shelf',
+    name: 'materials-inventory-errors',
+    url: '/materials/vetiver/inventory',
     async prepare(page) {
       await fillField(page, 'Paid', '24');
       await pressButton(page, 'Save');

@@ -2,7 +2,7 @@ import type { Href } from 'expo-router';
 
 export type FormulaTool = 'bench' | 'batch' | 'safety' | 'evaluations' | 'compare' | 'weighing';
 type FormulaSheet = 'balance' | 'export' | 'formula-menu' | 'maceration';
-type MaterialPage = 'edit' | 'shelf' | 'formulas' | 'add-to-formula';
+type MaterialPage = 'edit' | 'inventory' | 'formulas' | 'add-to-formula';
 
 // An imported id can hold any character, so ids travel as `params`, which the router encodes.
 

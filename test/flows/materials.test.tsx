@@ -155,14 +155,14 @@ describe('deletion', () => {
 });
 
 describe('My shelf', () => {
-  async function openShelf(inventory = [buildInventoryEntry('ambroxan', {})]) {
+  async function openInventory(inventory = [buildInventoryEntry('ambroxan', {})]) {
     const app = await renderApp('/materials/ambroxan', { inventory });
     await pressControl(/^In stock/);
     return app;
   }
 
   test('saves every field for a built-in material', async () => {
-    const { database } = await openShelf([]);
+    const { database } = await openInventory([]);
     fillField('In stock', '6,5');
     fillField('Paid', '16');
     fillField('Quantity', '10');
@@ -186,7 +186,7 @@ describe('My shelf', () => {
   });
 
   test('shows the price per gram on return', async () => {
-    await openShelf();
+    await openInventory();
     fillField('Paid', '16');
     fillField('Quantity', '10');
     await pressControl('Save');
@@ -194,14 +194,14 @@ describe('My shelf', () => {
   });
 
   test('asks for the quantity of a price', async () => {
-    await openShelf();
+    await openInventory();
     fillField('Paid', '16');
     await pressControl('Save');
     expect(screen.getByText('Enter how many grams that price bought')).toBeOnTheScreen();
   });
 
   test('stores a cleared stock as unknown, not as zero', async () => {
-    const { database } = await openShelf([buildInventoryEntry('ambroxan', { stockGrams: 5 })]);
+    const { database } = await openInventory([buildInventoryEntry('ambroxan', { stockGrams: 5 })]);
     fillField('In stock', '');
     await pressControl('Save');
     expect(selectInventory(database)).toMatchObject([{ stockGrams: null }]);

@@ -20,10 +20,10 @@ import { ChipGroup } from '../chip-group';
 import { MaterialChip } from '../material-chip';
 import { useMaterial, useMaterials } from '../use-material';
 import { DeleteMaterialDialog } from './delete-material-dialog';
+import { InventorySection } from './inventory-section';
 import { MaterialHeading } from './material-heading';
 import { PropertyCards } from './property-cards';
 import { SafetySection } from './safety-section';
-import { ShelfSection } from './shelf-section';
 
 export function MaterialScreen({ materialId }: { materialId: string }): ReactElement {
   const [isDeleting, setIsDeleting] = useState(false);
@@ -53,7 +53,7 @@ export function MaterialScreen({ materialId }: { materialId: string }): ReactEle
       <MaterialHeading material={material} />
       <PropertyCards material={material} />
       <PairingSection pairingIds={material.pairingIds} />
-      <ShelfSection materialId={materialId} />
+      <InventorySection materialId={materialId} />
       <SafetySection material={material} />
       <TextSection title="Other names" text={material.aliases.join('\n')} />
       <TextSection title="Notes" text={material.notes} />

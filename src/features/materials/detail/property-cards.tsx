@@ -30,8 +30,18 @@ export function PropertyCards({ material }: { material: Material }): ReactElemen
         />
       )}
       <Card>
-        <Scale label="Volatility" value={material.volatilityIndex} maximum={100} color={color} />
-        <Scale label="Odour impact" value={material.impactWeight} maximum={10} color={color} />
+        <PropertyMeter
+          label="Volatility"
+          value={material.volatilityIndex}
+          maximum={100}
+          color={color}
+        />
+        <PropertyMeter
+          label="Odour impact"
+          value={material.impactWeight}
+          maximum={10}
+          color={color}
+        />
       </Card>
       <Card>
         <Row gap="md" justify="space-between" isWrapping>
@@ -58,14 +68,14 @@ function describeCeiling({ ceilingReason, ceilingPercent }: Material): string {
   return ceilingPercent === 100 ? 'You have set no ceiling.' : 'The ceiling is your own figure.';
 }
 
-interface ScaleProps {
+interface PropertyMeterProps {
   label: string;
   value: number;
   maximum: number;
   color: ColorName;
 }
 
-function Scale({ label, value, maximum, color }: ScaleProps): ReactElement {
+function PropertyMeter({ label, value, maximum, color }: PropertyMeterProps): ReactElement {
   const { formatNumber } = useFormatter();
   return (
     <Column gap="xs">

@@ -10,8 +10,8 @@ import { BackHeader } from '@/shared/ui/header';
 import { Screen } from '@/shared/ui/screen';
 import { useDiscardGuard } from '@/shared/ui/use-discard-guard';
 import { useRunOnce } from '../use-run-once';
-import { CharacterFields } from './character-fields';
 import { ConstituentFields } from './constituent-fields';
+import { DescriptionFields } from './description-fields';
 import { IdentityFields } from './identity-fields';
 import {
   createMaterialFormSchema,
@@ -65,7 +65,7 @@ export function MaterialFormScreen({
       <PropertyFields form={form} followsTier={initialMaterial.isEstimated} />
       <SafetyFields form={form} />
       <ConstituentFields form={form} />
-      <CharacterFields form={form} />
+      <DescriptionFields form={form} />
       {discardGuard.dialog}
     </Screen>
   );

@@ -116,7 +116,7 @@ function Picker({ request }: { request: PickerRequest }): ReactElement {
 }
 
 function ConfirmButton({
-  selection: { sources, confirm },
+  selection: { sources, confirmSelection },
 }: {
   selection: Selection;
 }): ReactElement {
@@ -126,7 +126,7 @@ function ConfirmButton({
     <Button
       label={sources.length === 0 ? 'Select to add' : `Add ${formatCount(sources.length, noun)}`}
       isDisabled={sources.length === 0}
-      onPress={confirm}
+      onPress={confirmSelection}
     />
   );
 }

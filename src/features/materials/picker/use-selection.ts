@@ -10,7 +10,7 @@ export interface Selection {
   /** In the order of selection. */
   sources: ItemSource[];
   getRowState(source: ItemSource): RowState;
-  confirm(): void;
+  confirmSelection(): void;
   /** Asks before a selection is abandoned; for the caller to render. */
   dialog: ReactElement | null;
 }
@@ -28,7 +28,7 @@ export function useSelection(request: PickerRequest, items: readonly FormulaItem
   const selectedKeys = new Set(sources.map(getSourceKey));
   const formulaKeys = new Set(items.map(getSourceKey));
 
-  function answer(pickedSources: ItemSource[]): void {
+  function submitSources(pickedSources: ItemSource[]): void {
     runOnce(() => {
       if (!request.onPick(pickedSources)) return false;
       discardGuard.markSaved();
@@ -37,7 +37,7 @@ export function useSelection(request: PickerRequest, items: readonly FormulaItem
     });
   }
 
-  function toggle(source: ItemSource): void {
+  function toggleSource(source: ItemSource): void {
     setSources((current) => {
       const others = current.filter((other) => getSourceKey(other) !== getSourceKey(source));
       return others.length < current.length ? others : [...current, source];
@@ -49,9 +49,9 @@ export function useSelection(request: PickerRequest, items: readonly FormulaItem
     getRowState: (source) => ({
       isSelected: request.allowsMultiple ? selectedKeys.has(getSourceKey(source)) : undefined,
       isInFormula: formulaKeys.has(getSourceKey(source)),
-      onPress: () => (request.allowsMultiple ? toggle(source) : answer([source])),
+      onPress: () => (request.allowsMultiple ? toggleSource(source) : submitSources([source])),
     }),
-    confirm: () => answer(sources),
+    confirmSelection: () => submitSources(sources),
     dialog: discardGuard.dialog,
   };
 }

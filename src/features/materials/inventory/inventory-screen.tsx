@@ -19,9 +19,13 @@ import { useDiscardGuard } from '@/shared/ui/use-discard-guard';
 import { FormDecimalRow, FormTextField } from '../fields/form-fields';
 import { useInventoryEntry } from '../use-material';
 import { useRunOnce } from '../use-run-once';
-import { createShelfFormSchema, getShelfFormValues, type ShelfFields } from './shelf-form-schema';
+import {
+  createInventoryFormSchema,
+  getInventoryFormValues,
+  type InventoryFields,
+} from './inventory-form-schema';
 
-export function ShelfScreen({ material }: { material: Material }): ReactElement {
+export function InventoryScreen({ material }: { material: Material }): ReactElement {
   const { locale } = useServices();
   const { currencyCode } = useWorkspaceField('settings');
   const runAction = useRunAction();
@@ -29,12 +33,12 @@ export function ShelfScreen({ material }: { material: Material }): ReactElement 
   const entry = useInventoryEntry(material.id);
   const { control, handleSubmit } = useForm({
     mode: 'onTouched',
-    defaultValues: getShelfFormValues(entry, locale),
-    resolver: zodResolver(createShelfFormSchema(locale)),
+    defaultValues: getInventoryFormValues(entry, locale),
+    resolver: zodResolver(createInventoryFormSchema(locale)),
   });
   const discardGuard = useDiscardGuard(useFormState({ control }).isDirty);
 
-  function saveEntry(fields: ShelfFields): boolean {
+  function saveEntry(fields: InventoryFields): boolean {
     if (!runAction(saveInventoryEntry, { materialId: material.id, ...fields }).isSaved)
       return false;
     discardGuard.markSaved();

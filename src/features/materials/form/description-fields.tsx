@@ -12,7 +12,7 @@ import { getChipLabel } from '../material-chip';
 import { useMaterials } from '../use-material';
 import type { MaterialForm } from './material-form-schema';
 
-export function CharacterFields({ form }: { form: MaterialForm }): ReactElement {
+export function DescriptionFields({ form }: { form: MaterialForm }): ReactElement {
   const { control } = form;
   return (
     <>

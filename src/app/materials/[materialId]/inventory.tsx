@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ShelfScreen } from '@/features/materials/shelf/shelf-screen';
+import { InventoryScreen } from '@/features/materials/inventory/inventory-screen';
 import { MaterialLoader } from '@/features/materials/material-loader';
 
-export default function ShelfRoute(): ReactElement {
+export default function InventoryRoute(): ReactElement {
   const { materialId } = useLocalSearchParams<{ materialId: string }>();
-  return <MaterialLoader materialId={materialId} screen={ShelfScreen} />;
+  return <MaterialLoader materialId={materialId} screen={InventoryScreen} />;
 }

@@ -11,7 +11,7 @@ import {
 import type { Solvent } from '@/shared/formulation/vocabulary';
 import { createOptionalNumberTextSchema } from '../fields/number-text-schema';
 
-interface ShelfFormValues {
+interface InventoryFormValues {
   stockGrams: string;
   priceAmount: string;
   priceGrams: string;
@@ -21,9 +21,11 @@ interface ShelfFormValues {
   storageLocation: string;
 }
 
-export type ShelfFields = Omit<InventoryEntry, 'materialId'>;
+export type InventoryFields = Omit<InventoryEntry, 'materialId'>;
 
-export function createShelfFormSchema(locale: Locale): z.ZodType<ShelfFields, ShelfFormValues> {
+export function createInventoryFormSchema(
+  locale: Locale,
+): z.ZodType<InventoryFields, InventoryFormValues> {
   const { shape } = inventoryEntrySchema;
   return z
     .object({
@@ -50,7 +52,7 @@ export function createShelfFormSchema(locale: Locale): z.ZodType<ShelfFields, Sh
     }));
 }
 
-export function getShelfFormValues(entry: InventoryEntry, locale: Locale): ShelfFormValues {
+export function getInventoryFormValues(entry: InventoryEntry, locale: Locale): InventoryFormValues {
   const { formatEditable } = createNumberFormatter(locale);
   const { stockGrams, price, usualDilutionPercent, usualDiluent, supplier, storageLocation } =
     entry;

@@ -11,7 +11,7 @@ import { Section } from '@/shared/ui/section';
 import { useFormatter } from '@/shared/use-formatter';
 import { useInventoryEntry } from '../use-material';
 
-export function ShelfSection({ materialId }: { materialId: string }): ReactElement {
+export function InventorySection({ materialId }: { materialId: string }): ReactElement {
   const { formatNumber, formatCount } = useFormatter();
   const formatMoney = useFormatMoney();
   const { stockGrams, price, usualDilutionPercent, usualDiluent, supplier, storageLocation } =
@@ -42,7 +42,7 @@ export function ShelfSection({ materialId }: { materialId: string }): ReactEleme
           <ListRow
             key={row.title}
             {...row}
-            onPress={() => router.push(getMaterialHref(materialId, 'shelf'))}
+            onPress={() => router.push(getMaterialHref(materialId, 'inventory'))}
           />
         ))}
         <ListRow
