@@ -42,6 +42,12 @@ test('check 12: Export PDF shares a PDF with the table, grams, drops, grade and 
   ]);
 });
 
+test('the sheet closes once the file has been shared', async () => {
+  await renderApp('/formulas/study/batch', buildRecords());
+  await exportPdfFromScreen();
+  expect(screen).toHavePathname('/formulas/study/batch');
+});
+
 test('a 150-row formula continues on further pages, with every row and repeated headers', async () => {
   const names = Array.from({ length: 150 }, (_, index) => `Material ${index + 1}`);
   const { services } = await renderApp('/formulas/study', buildRecords(names));

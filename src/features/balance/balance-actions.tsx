@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { applyBalance } from '@/data/actions/apply-balance';
-import { cloneTrial } from '@/data/actions/clone-trial';
 import { selectNextTrialNumber } from '@/data/repositories/formula-repository';
+import { useCloneTrial } from '@/data/workspace/use-clone-trial';
 import { useLiveQuery } from '@/data/workspace/use-query';
 import { useRunAction } from '@/data/workspace/use-run-action';
 import { replaceParts, type Formula } from '@/shared/formulation/records/formula';
+import { getFormulaHref } from '@/shared/routes';
 import { Button } from '@/shared/ui/button';
 import { goBack } from '@/shared/ui/go-back';
 import { Row } from '@/shared/ui/layout';
@@ -20,6 +21,7 @@ interface BalanceActionsProps {
 export function BalanceActions({ formula, parts, isDisabled }: BalanceActionsProps): ReactElement {
   const runAction = useRunAction();
   const showToast = useShowToast();
+  const cloneTrial = useCloneTrial((formulaId) => router.dismissTo(getFormulaHref(formulaId)));
   const trialNumber = useLiveQuery(({ database }) =>
     selectNextTrialNumber(database, formula.rootId),
   );
@@ -30,13 +32,6 @@ export function BalanceActions({ formula, parts, isDisabled }: BalanceActionsPro
     goBack();
   }
 
-  function handleSaveAsTrial(): void {
-    const result = runAction(cloneTrial, formula.id, (source) => replaceParts(source, parts));
-    if (!result.isSaved) return;
-    showToast({ message: `You are now editing trial ${result.value.trialNumber}` });
-    router.dismissTo({ pathname: '/formulas/[formulaId]', params: { formulaId: result.value.id } });
-  }
-
   return (
     <Row align="stretch">
       <Button
@@ -44,7 +39,7 @@ export function BalanceActions({ formula, parts, isDisabled }: BalanceActionsPro
         variant="secondary"
         isFlexible
         isDisabled={isDisabled}
-        onPress={handleSaveAsTrial}
+        onPress={() => cloneTrial(formula.id, (source) => replaceParts(source, parts))}
       />
       <Button label="Apply" isFlexible isDisabled={isDisabled} onPress={handleApply} />
     </Row>

@@ -3,6 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Composition } from '@/shared/formulation/composition';
+import { useHasLargeText } from '@/shared/theme/use-has-large-text';
 import { Banner } from '@/shared/ui/banner';
 import { ListCard } from '@/shared/ui/card';
 import { Column, Row } from '@/shared/ui/layout';
@@ -12,6 +13,9 @@ import { Tag } from '@/shared/ui/tag';
 import { Text } from '@/shared/ui/text';
 import { useFormatter } from '@/shared/use-formatter';
 import type { BalancePreview, PartsChange } from './preview-balance';
+
+/** A longer name takes the row's full width. */
+const MAX_INLINE_NAME_LENGTH = 32;
 
 interface BalanceResultProps {
   composition: Composition;
@@ -49,15 +53,18 @@ function ChangeRow({ change }: { change: PartsChange }): ReactElement {
   const { name, item } = change.row;
   const before = format.formatAmount(change.normalizedParts);
   const after = format.formatAmount(change.balancedParts);
+  const isStacked = useHasLargeText() || name.length > MAX_INLINE_NAME_LENGTH;
   const fallsToZero = change.balancedParts === 0;
   return (
     <Row
       accessible
       role="group"
       aria-label={`${name}, from ${before} to ${after}`}
-      style={listRowStyles.row}
+      justify="flex-end"
+      isWrapping={isStacked}
+      style={[listRowStyles.row, styles.row]}
     >
-      <Column gap="xs" isFlexible>
+      <Column gap="xs" isFlexible={!isStacked} style={isStacked && styles.fullWidth}>
         <Text variant="bodyMedium">
           {name}
           {item.dilutionPercent < 100 && (
@@ -82,4 +89,8 @@ function ChangeRow({ change }: { change: PartsChange }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ balancedParts: { minWidth: 58 } });
+const styles = StyleSheet.create({
+  row: { rowGap: 2 },
+  fullWidth: { width: '100%' },
+  balancedParts: { minWidth: 58 },
+});

@@ -66,7 +66,7 @@ function BalanceForm({
   return (
     <Sheet
       title={isSafetyOnly ? 'Bring within limits' : 'Balance'}
-      subtitle="The smallest change that fits. Locked rows stay."
+      subtitle="The smallest change. Locked rows stay."
       footer={
         'parts' in preview ? (
           <BalanceActions

@@ -4,6 +4,7 @@ import { useFormatMoney } from '@/data/workspace/use-format-money';
 import { useWorkspaceField } from '@/data/workspace/use-query';
 import type { Batch } from '@/shared/formulation/batch';
 import { calculateCost } from '@/shared/formulation/batch-cost';
+import { getMaterialHref } from '@/shared/routes';
 import { ListCard } from '@/shared/ui/card';
 import { Dialog } from '@/shared/ui/dialog';
 import { ListRow } from '@/shared/ui/list-row';
@@ -22,7 +23,7 @@ export function BatchCostSection({ batch }: { batch: Batch }): ReactElement {
 
   function openMaterial(materialId: string): void {
     setIsListingUnpriced(false);
-    router.push(`/materials/${encodeURIComponent(materialId)}`);
+    router.push(getMaterialHref(materialId, 'inventory'));
   }
 
   return (
@@ -45,7 +46,7 @@ export function BatchCostSection({ batch }: { batch: Batch }): ReactElement {
       {isListingUnpriced && (
         <Dialog
           title="No price yet"
-          message="Open a material to add what you paid."
+          message="Tap a material to add what you paid."
           closeLabel="Close"
           onClose={() => setIsListingUnpriced(false)}
         >

@@ -14,7 +14,7 @@ import { Tag } from '@/shared/ui/tag';
 import { Text } from '@/shared/ui/text';
 import { useFormatter } from '@/shared/use-formatter';
 import { TableRow } from './table-row';
-import type { TableLayout } from './use-table-layout';
+import type { TableColumn, TableLayout } from './use-table-layout';
 import { WeakerStockOffer } from './weaker-stock-offer';
 
 /** A longer name takes the row's full width. */
@@ -32,9 +32,13 @@ export function BatchLineRow({ layout, isShort, ...props }: BatchLineRowProps): 
   const { line } = props;
   const { name, item } = line.row;
   const details = useLineDetails(line);
-  const cells = layout.columns.map((column) => `${column.title} ${column.formatCell(line)}`);
+  const describeCell = (column: TableColumn): string =>
+    `${column.title} ${column.formatCell(line)}`;
+  const overflowCells = layout.overflowColumns.map(describeCell);
+  const cells = [...overflowCells, ...layout.columns.map(describeCell)];
+  const caption = [...details, ...overflowCells].join(' · ');
   return (
-    <Column gap="xs" justify="center" style={styles.row}>
+    <Column justify="center" style={styles.row}>
       <TableRow
         layout={name.length > MAX_INLINE_NAME_LENGTH ? { ...layout, isStacked: true } : layout}
         accessibilityLabel={[name, ...cells, ...details].join(', ')}
@@ -53,11 +57,11 @@ export function BatchLineRow({ layout, isShort, ...props }: BatchLineRowProps): 
           {name}
         </Text>
       </TableRow>
-      {(details.length > 0 || isShort) && (
+      {(caption !== '' || isShort) && (
         <Row isWrapping style={styles.indent}>
-          {details.length > 0 && (
+          {caption !== '' && (
             <Text variant="caption" color="textMuted" style={styles.details}>
-              {details.join(' · ')}
+              {caption}
             </Text>
           )}
           {isShort && <Tag label="Not enough in stock" tone="warning" />}
@@ -92,7 +96,7 @@ function useLineDetails(line: BatchLine): string[] {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.lg, paddingVertical: 10 },
+  row: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.lg, paddingVertical: 10, gap: 2 },
   indent: { paddingLeft: SPACING.lg, rowGap: 0 },
   name: { minWidth: 0 },
   details: { flexShrink: 1 },

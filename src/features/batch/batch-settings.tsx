@@ -113,14 +113,14 @@ function MassSettings({ formula, onChange }: SettingsProps): ReactElement {
     <ListCard>
       <DecimalRow
         label="Finished mass"
-        hint="Concentrate and carrier"
+        hint="With the carrier"
         unit="g"
         error={massField.error}
         {...massField.inputProps}
       />
       <DecimalRow
         label="Strength"
-        hint="By weight; 100 for no carrier"
+        hint="By weight; 100 is pure"
         unit="%"
         error={strengthField.error}
         {...strengthField.inputProps}

@@ -21,7 +21,7 @@ export function WeighingInProgressBanner({ record }: { record: BatchRecord }): R
     <Banner
       icon={Weight}
       title="Weighing in progress"
-      message={`${lines.length - queue.length} of ${lines.length} done, for ${describeBatchSize(record.formula, format)}. Edits made since it started don't change it.`}
+      message={`${lines.length - queue.length} of ${lines.length} done, for ${describeBatchSize(record.formula, format)}. Later edits don't change it.`}
     />
   );
 }

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { describeBatchSize } from '@/shared/format/describe-batch';
 import type { BatchRecord } from '@/shared/formulation/records/batch-record';
 import { calculateProgress } from '@/shared/formulation/weighing/weighing-progress';
+import { getBatchRecordHref } from '@/shared/routes';
 import { TextButton } from '@/shared/ui/button';
 import { ListCard } from '@/shared/ui/card';
 import { ListRow } from '@/shared/ui/list-row';
@@ -27,7 +28,7 @@ export function PastBatches({ records }: { records: BatchRecord[] }): ReactEleme
             title={format.formatDate(finishedAt)}
             subtitle={`${format.formatTime(finishedAt)} · ${describeBatchSize(record.formula, format)}`}
             value={`${format.formatGrams(calculateProgress(record).pouredGrams)} g`}
-            onPress={() => router.push(`/batches/${encodeURIComponent(record.id)}`)}
+            onPress={() => router.push(getBatchRecordHref(record.id))}
           />
         ))}
         {pastBatches.length > shownCount && (

@@ -7,8 +7,9 @@ import { useFormatter } from '@/shared/use-formatter';
 
 // In points, at the default text size.
 const DIGIT_WIDTH = 9.4;
-const MIN_COLUMN_WIDTH = 48;
-const MIN_NAME_WIDTH = 110;
+const MUTED_DIGIT_WIDTH = 8.4;
+const MIN_COLUMN_WIDTH = 46;
+const MIN_NAME_WIDTH = 120;
 
 export interface TableColumn {
   title: string;
@@ -20,6 +21,8 @@ export interface TableColumn {
 
 export interface TableLayout {
   columns: TableColumn[];
+  /** The columns that do not fit, which each row shows among its details. */
+  overflowColumns: TableColumn[];
   /** The figures leave no room for the name, and go below it. */
   isStacked: boolean;
 }
@@ -31,8 +34,9 @@ export function useTableLayout({ lines }: Batch): TableLayout {
   const { width, fontScale } = useWindowDimensions();
 
   function createColumn(title: string, formatCell: TableColumn['formatCell']): TableColumn {
-    const textWidth = Math.max(...lines.map((line) => formatCell(line).length)) * DIGIT_WIDTH;
     const isEmphasized = title.toLowerCase() === unitsFirst;
+    const digitCount = Math.max(...lines.map((line) => formatCell(line).length));
+    const textWidth = digitCount * (isEmphasized ? DIGIT_WIDTH : MUTED_DIGIT_WIDTH);
     return {
       title,
       width: Math.max(MIN_COLUMN_WIDTH, textWidth) * Math.min(fontScale, 2),
@@ -41,14 +45,24 @@ export function useTableLayout({ lines }: Batch): TableLayout {
     };
   }
 
+  function leavesRoomForName(columns: TableColumn[]): boolean {
+    const figuresWidth = sumBy(columns, (column) => column.width + SPACING.md);
+    return width - 4 * SPACING.lg - figuresWidth >= MIN_NAME_WIDTH * fontScale;
+  }
+
   const unitColumns = [
     createColumn('Grams', ({ grams }) => formatGrams(grams)),
     createColumn('Drops', ({ row, drops }) => (canMeasureInDrops(row) ? formatDrops(drops) : '–')),
   ];
-  const columns = [
-    createColumn('Share', ({ row }) => `${formatAmount(row.share)}%`),
-    ...(unitsFirst === 'grams' ? unitColumns : unitColumns.reverse()),
-  ];
-  const nameWidth = width - 4 * SPACING.lg - sumBy(columns, (column) => column.width + SPACING.sm);
-  return { columns, isStacked: nameWidth < MIN_NAME_WIDTH * fontScale };
+  if (unitsFirst === 'drops') unitColumns.reverse();
+  const shareColumn = createColumn('Share', ({ row }) => `${formatAmount(row.share)}%`);
+  const allColumns = [shareColumn, ...unitColumns];
+  if (leavesRoomForName(allColumns)) {
+    return { columns: allColumns, overflowColumns: [], isStacked: false };
+  }
+  return {
+    columns: unitColumns,
+    overflowColumns: [shareColumn],
+    isStacked: !leavesRoomForName(unitColumns),
+  };
 }

@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { SAFETY_TABLES } from '@/data/reference/safety-tables';
 import { useComposition } from '@/data/workspace/use-query';
 import { describeBatchSize } from '@/shared/format/describe-batch';
+import { formatTrialCaption } from '@/shared/format/format-formula-names';
 import { hasAromatics, type Composition } from '@/shared/formulation/composition';
 import { assessSafety } from '@/shared/formulation/safety/assess-safety';
 import { describeVerdict } from '@/shared/formulation/safety/describe-safety';
@@ -56,7 +57,7 @@ function ExportChoices({
   return (
     <Sheet
       title="Export"
-      subtitle={`${formula.name} · Trial ${formula.trialNumber}`}
+      subtitle={formatTrialCaption(formula)}
       footer={
         <Button
           label="Export PDF"

@@ -1,7 +1,5 @@
-import { useState } from 'react';
 import { helveticaPdfWriter } from '@modules/pdf-writer/helvetica-pdf-writer';
-import { useShareFile } from '@/data/files/use-share-file';
-import { describeFailure } from '@/data/workspace/describe-failure';
+import { useExportTask } from '@/data/files/use-export-task';
 import { useWorkspaceField } from '@/data/workspace/use-query';
 import type { Composition } from '@/shared/formulation/composition';
 import type { SafetyAssessment } from '@/shared/formulation/safety/assess-safety';
@@ -12,9 +10,9 @@ import { formatFormulaCsv } from './formula-csv';
 import { formatFormulaText } from './formula-text';
 import { createFormulaSheet } from './pdf/create-formula-sheet';
 import { renderSheetPdf } from './pdf/render-sheet-pdf';
+import { useShareAndClose } from './use-share-and-close';
 
 interface FormulaExport {
-  /** True until the share sheet closes. Android rejects a second share while one is open. */
   isExporting: boolean;
   exportPdf(includesSafetySummary: boolean): void;
   exportCsv(): void;
@@ -27,33 +25,23 @@ export function useFormulaExport(
 ): FormulaExport {
   const services = useServices();
   const format = useFormatter();
-  const shareFile = useShareFile();
+  const shareAndClose = useShareAndClose();
   const showToast = useShowToast();
   const { unitsFirst } = useWorkspaceField('settings');
-  const [isExporting, setIsExporting] = useState(false);
+  const { isExporting, runExport } = useExportTask();
   const fileStem = `${composition.formula.name} - Trial ${composition.formula.trialNumber}`;
-
-  function runExport(task: () => Promise<unknown>): void {
-    if (isExporting) return;
-    setIsExporting(true);
-    task()
-      .catch((error: unknown) =>
-        showToast({ message: describeFailure(error, "Couldn't export"), tone: 'danger' }),
-      )
-      .finally(() => setIsExporting(false));
-  }
 
   async function sharePdf(includesSafetySummary: boolean): Promise<void> {
     const date = services.getCurrentTime();
     const options = { assessment, includesSafetySummary, unitsFirst, date, format };
     const sheet = createFormulaSheet(composition, options);
     const content = await renderSheetPdf(sheet, helveticaPdfWriter, services.printHtmlToPdf);
-    await shareFile({ name: `${fileStem}.pdf`, mimeType: 'application/pdf', content });
+    await shareAndClose({ name: `${fileStem}.pdf`, mimeType: 'application/pdf', content });
   }
 
   async function shareCsv(): Promise<void> {
     const content = formatFormulaCsv(composition);
-    await shareFile({ name: `${fileStem}.csv`, mimeType: 'text/csv', content });
+    await shareAndClose({ name: `${fileStem}.csv`, mimeType: 'text/csv', content });
   }
 
   async function writeClipboard(): Promise<void> {

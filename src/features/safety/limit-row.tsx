@@ -1,11 +1,21 @@
+import { useLayoutState } from '@shopify/flash-list';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { SafetyLine } from '@/shared/formulation/safety/assess-safety';
-import { describeSources } from '@/shared/formulation/safety/describe-safety';
+import {
+  describeSources,
+  formatLevel,
+  hasMinorSources,
+  summarizeSources,
+} from '@/shared/formulation/safety/describe-levels';
 import { SPACING } from '@/shared/theme/tokens';
+import { Icon } from '@/shared/ui/icon';
 import { Column, Row } from '@/shared/ui/layout';
 import { Meter } from '@/shared/ui/meter';
 import { Text } from '@/shared/ui/text';
+import { Touchable } from '@/shared/ui/touchable';
 import { useFormatter } from '@/shared/use-formatter';
 
 const PROHIBITION_BY_AUTHORITY: Record<SafetyLine['authority'], string> = {
@@ -14,40 +24,62 @@ const PROHIBITION_BY_AUTHORITY: Record<SafetyLine['authority'], string> = {
   'IFRA and EU': 'Prohibited by IFRA and the EU',
 };
 
+/** Names the main sources. A row that has others expands to all of them. */
 export function LimitRow({ line }: { line: SafetyLine }): ReactElement {
   const format = useFormatter();
+  const [isExpanded, setIsExpanded] = useLayoutState(false);
+  const isExpandable = hasMinorSources(line);
   const { isExceeded, limitPercent, authority } = line;
   const isProhibited = limitPercent === 0;
   const limitStatus = `${isExceeded ? 'Over the ' : ''}${authority} limit`;
-  return (
-    <Column accessible gap="sm" style={styles.row}>
-      <Row align="flex-start" gap="md">
-        <Column isFlexible>
-          <Text variant="bodyMedium">{line.name}</Text>
+  const content = (
+    <Column gap="sm" style={styles.row}>
+      <Column>
+        <Row align="flex-start">
+          <Text variant="bodyMedium" isFlexible>
+            {line.name}
+          </Text>
+          <Text variant="bodyStrong" color={isExceeded ? 'danger' : 'text'} isTabular>
+            {formatLevel(line, format)}
+          </Text>
+        </Row>
+        <Row align="flex-start">
           <Text
-            variant={isExceeded ? 'captionStrong' : 'caption'}
+            variant={isExceeded ? 'secondaryStrong' : 'secondary'}
             color={isExceeded ? 'danger' : 'textMuted'}
+            isFlexible
           >
             {isProhibited ? PROHIBITION_BY_AUTHORITY[authority] : limitStatus}
           </Text>
-        </Column>
-        <Text color="textMuted" align="right" isTabular style={styles.figures}>
-          <Text variant="bodyStrong" color={isExceeded ? 'danger' : 'text'}>
-            {format.formatAmount(line.levelPercent)}%
-          </Text>
-          {!isProhibited && ` of ${format.formatNumber(limitPercent)}%`}
-        </Text>
-      </Row>
+          {!isProhibited && (
+            <Text variant="secondary" color="textMuted" isTabular>
+              of {format.formatNumber(limitPercent)}%
+            </Text>
+          )}
+        </Row>
+      </Column>
       <Meter fraction={line.limitFraction} color={isExceeded ? 'danger' : 'successFill'} />
-      <Text variant="secondary" color="textMuted">
-        {describeSources(line.sources, format)}
-      </Text>
+      <Row align="flex-start">
+        <Text variant="secondary" color="textMuted" isFlexible>
+          {isExpanded
+            ? describeSources(line.sources, format).join(' · ')
+            : summarizeSources(line, format)}
+        </Text>
+        {isExpandable && (
+          <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textMuted" size={16} />
+        )}
+      </Row>
       {line.conditions !== undefined && <Text variant="secondary">{line.conditions}</Text>}
     </Column>
+  );
+  if (!isExpandable) return <Column accessible>{content}</Column>;
+  return (
+    <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
+      {content}
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  figures: { maxWidth: '60%' },
 });

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { isValidCasNumber } from '@/shared/formulation/cas-number';
 import type { Material } from '@/shared/formulation/records/material';
 import type { SafetyAssessment } from '@/shared/formulation/safety/assess-safety';
+import { getMaterialHref } from '@/shared/routes';
 import { Icon } from '@/shared/ui/icon';
 import { ListRow } from '@/shared/ui/list-row';
 import { Text } from '@/shared/ui/text';
@@ -15,24 +16,14 @@ export function UncheckedRow({ material }: { material: Material }): ReactElement
       title={material.name}
       subtitle={describeMissingData(material)}
       leading={<Icon icon={CircleQuestionMark} color="warning" />}
-      onPress={() =>
-        router.push({
-          pathname: '/materials/[materialId]/edit',
-          params: { materialId: material.id },
-        })
-      }
+      onPress={() => router.push(getMaterialHref(material.id, 'edit'))}
     />
   );
 }
 
 export function NaturalRow({ material }: { material: Material }): ReactElement {
   return (
-    <ListRow
-      title={material.name}
-      onPress={() =>
-        router.push({ pathname: '/materials/[materialId]', params: { materialId: material.id } })
-      }
-    />
+    <ListRow title={material.name} onPress={() => router.push(getMaterialHref(material.id))} />
   );
 }
 

@@ -62,14 +62,14 @@ function SafetyReport({ composition }: { composition: Composition }): ReactEleme
 
   return (
     <Screen
-      header={<BackHeader title="Safety" actions={exportButton} />}
+      header={<BackHeader title="Safety" formula={composition.formula} actions={exportButton} />}
       footer={view === 'limits' ? balanceButton : copyButton}
       isScrollable={false}
     >
       <VirtualList
         ListHeaderComponent={
           <Column gap="md">
-            <VerdictCard assessment={assessment} />
+            <VerdictCard assessment={assessment} formula={composition.formula} />
             <Text variant="caption" color="textMuted" align="center">
               {SCREENING_NOTICE}
             </Text>

@@ -1,15 +1,17 @@
 import { Redirect } from 'expo-router';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { selectBatchRecord } from '@/data/repositories/batch-record-repository';
 import { useFocusedQuery } from '@/data/workspace/use-query';
 import { describeBatchSize, describeDilution } from '@/shared/format/describe-batch';
+import { formatTrialLabel } from '@/shared/format/format-formula-names';
 import {
   calculateDeviationGrams,
   calculateProgress,
   type LineProgress,
 } from '@/shared/formulation/weighing/weighing-progress';
+import { getFormulaHref } from '@/shared/routes';
 import { SPACING } from '@/shared/theme/tokens';
 import { CardSegment } from '@/shared/ui/card';
 import { TierDot } from '@/shared/ui/color-dot';
@@ -25,6 +27,7 @@ import { VirtualList } from '@/shared/ui/virtual-list';
 import { useFormatter } from '@/shared/use-formatter';
 import { DeleteRecordDialog } from './delete-record-dialog';
 import { formatLineGrams, getLineTier } from './describe-line';
+import { ExceededLimitsBanner } from './exceeded-limits-banner';
 import { RecordOffers } from './record-offers';
 import { BatchSizeBanner } from './weighing-banners';
 
@@ -34,13 +37,13 @@ export function BatchRecordScreen({ batchId }: { batchId: string }): ReactElemen
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   if (!record) return <NotFoundScreen subject="Batch" />;
   if (record.finishedAt === null) {
-    return <Redirect href={`/formulas/${encodeURIComponent(record.formulaId)}/weighing`} />;
+    return <Redirect href={getFormulaHref(record.formulaId, 'weighing')} />;
   }
 
   const progress = calculateProgress(record);
   const finishedAt = new Date(record.finishedAt);
   const facts = [
-    `Trial ${record.formula.trialNumber}`,
+    formatTrialLabel(record.formula),
     describeBatchSize(record.formula, format),
     `${format.formatDate(finishedAt)}, ${format.formatTime(finishedAt)}`,
   ];
@@ -52,7 +55,7 @@ export function BatchRecordScreen({ batchId }: { batchId: string }): ReactElemen
           title="Batch record"
           actions={
             <IconButton
-              icon={Trash2}
+              icon={Trash}
               label="Delete record"
               onPress={() => setIsConfirmingDeletion(true)}
             />
@@ -72,6 +75,7 @@ export function BatchRecordScreen({ batchId }: { batchId: string }): ReactElemen
                 {facts.join(' · ')}
               </Text>
             </Column>
+            <ExceededLimitsBanner progress={progress} />
             <BatchSizeBanner record={record} progress={progress} />
             <RecordOffers record={record} progress={progress} />
             <SectionHeader title="Material" detail="Poured" />
@@ -95,7 +99,10 @@ function RecordLineRow({ progress }: { progress: LineProgress }): ReactElement {
   const { line, pouredGrams, targetGrams } = progress;
   const deviationGrams = calculateDeviationGrams(progress);
   const formatMass = (grams: number): string => `${formatLineGrams(line, grams, format)} g`;
-  const details = [describeDilution(line, format), `Target ${formatMass(targetGrams)}`];
+  const details = [
+    describeDilution(line, format),
+    deviationGrams !== 0 && `Target ${formatMass(targetGrams)}`,
+  ];
   return (
     <ListRow
       title={line.name}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { describeDilution } from '@/shared/format/describe-batch';
 import { calculateDrops } from '@/shared/formulation/batch';
+import { isTooSmallToWeigh } from '@/shared/formulation/weaker-stock';
 import type {
   LineProgress,
   WeighingProgress,
@@ -31,15 +32,17 @@ interface CurrentLineCardProps {
 
 export function CurrentLineCard({ current, weighing }: CurrentLineCardProps): ReactElement {
   const format = useFormatter();
-  const { line, pouredGrams, remainingGrams, targetGrams, excessGrams } = current;
+  const { line, pouredGrams, remainingGrams, targetGrams } = current;
   const isTopUp = pouredGrams > 0 && remainingGrams > 0;
   const figure = formatLineGrams(line, remainingGrams || pouredGrams, format);
-  const neatLabel = line.components.length > 0 ? 'neat' : undefined;
-  const labels = [describeLineKind(line), describeDilution(line, format) ?? neatLabel];
+  const dilution = describeDilution(line, format);
+  const isNeat = dilution === undefined && line.components.length > 0;
   const reading = format.formatGrams(weighing.progress.pouredGrams + remainingGrams);
 
   function describeAmount(): string | undefined {
-    if (remainingGrams === 0) return `Target ${formatLineGrams(line, targetGrams, format)} g`;
+    if (remainingGrams === 0) {
+      return `Poured, for a target of ${formatLineGrams(line, targetGrams, format)} g`;
+    }
     if (line.dropMassMg === null) return undefined;
     const drops = calculateDrops(remainingGrams, line.dropMassMg);
     return `${format.formatDrops(drops)} ${drops < 1.5 ? 'drop' : 'drops'}`;
@@ -50,7 +53,7 @@ export function CurrentLineCard({ current, weighing }: CurrentLineCardProps): Re
     <ListCard>
       <Column gap="sm" align="center" aria-live="polite" style={styles.content}>
         <Tag
-          label={labels.filter(Boolean).join(' · ')}
+          label={`${describeLineKind(line)}${isNeat ? ' · neat' : ''}`}
           leading={<TierDot tier={getLineTier(line)} />}
         />
         <Text
@@ -60,7 +63,15 @@ export function CurrentLineCard({ current, weighing }: CurrentLineCardProps): Re
         >
           {line.name}
         </Text>
+        {dilution !== undefined && (
+          <Text variant="figure" color="accent" align="center">
+            {dilution}
+          </Text>
+        )}
         <ScaleFigure text={isTopUp ? `+${figure}` : figure} />
+        {pouredGrams === 0 && isTooSmallToWeigh(remainingGrams) && (
+          <Tag label="Too small to weigh" tone="warning" />
+        )}
         <Column gap="xs">
           {amountDetail !== undefined && (
             <Text color="textMuted" align="center">
@@ -72,19 +83,17 @@ export function CurrentLineCard({ current, weighing }: CurrentLineCardProps): Re
           </Text>
         </Column>
       </Column>
-      {excessGrams === 0 && (
-        <DecimalRow
-          label={isTopUp ? 'Added' : 'Poured'}
-          hint={current.isDone ? 'Type to correct it' : 'Only if it differs'}
-          unit="g"
-          width={124}
-          value={weighing.draft.text}
-          placeholder={figure}
-          error={weighing.draft.error}
-          onChangeText={weighing.changeText}
-          onSubmitEditing={() => weighing.draft.text !== '' && weighing.confirmPour()}
-        />
-      )}
+      <DecimalRow
+        label={isTopUp ? 'Added' : 'Poured'}
+        hint={remainingGrams === 0 ? 'Type to correct it' : 'Only if it differs'}
+        unit="g"
+        width={124}
+        value={weighing.draft.text}
+        placeholder={figure}
+        error={weighing.draft.error}
+        onChangeText={weighing.changeText}
+        onSubmitEditing={() => weighing.hasTypedAmount && weighing.confirmPour()}
+      />
     </ListCard>
   );
 }

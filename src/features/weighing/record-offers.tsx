@@ -10,6 +10,7 @@ import { useRunAction } from '@/data/workspace/use-run-action';
 import type { BatchRecord } from '@/shared/formulation/records/batch-record';
 import { canSaveAsPoured } from '@/shared/formulation/weighing/as-poured';
 import type { WeighingProgress } from '@/shared/formulation/weighing/weighing-progress';
+import { getFormulaHref, getSheetHref } from '@/shared/routes';
 import { ListCard } from '@/shared/ui/card';
 import { ListRow } from '@/shared/ui/list-row';
 import { useShowToast } from '@/shared/ui/toast-context';
@@ -31,7 +32,7 @@ export function RecordOffers({ record, progress }: RecordOffersProps): ReactElem
     const result = runAction(saveAsPoured, record.id);
     if (!result.isSaved) return;
     showToast({ message: `Saved as trial ${result.value.trialNumber}` });
-    router.push(`/formulas/${encodeURIComponent(result.value.id)}`);
+    router.push(getFormulaHref(result.value.id));
   }
 
   return (
@@ -44,7 +45,7 @@ export function RecordOffers({ record, progress }: RecordOffersProps): ReactElem
             ? `Counting from ${formatDate(parseISO(maceration.startDate))}`
             : 'Count the days until it is ready'
         }
-        onPress={() => router.push({ pathname: '/sheets/maceration', params: { formulaId } })}
+        onPress={() => router.push(getSheetHref(formulaId, 'maceration'))}
       />
       {canSaveAsPoured(progress) && (
         <ListRow

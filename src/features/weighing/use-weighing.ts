@@ -13,6 +13,7 @@ import {
   type LineProgress,
   type WeighingProgress,
 } from '@/shared/formulation/weighing/weighing-progress';
+import { getBatchRecordHref } from '@/shared/routes';
 import { useServices } from '@/shared/services';
 
 const typedGramsSchema = createRangeSchema(0.001, 100_000);
@@ -31,9 +32,10 @@ export interface Weighing {
   /** `undefined` when every line is done and none has been reopened. */
   currentLine: LineProgress | undefined;
   draft: Draft;
+  hasTypedAmount: boolean;
   changeText(text: string): void;
   selectLine(lineIndex: number): void;
-  /** Saves the typed amount, or else the target. On a done line it corrects the total. */
+  /** Saves the typed amount, or else the target. On a line with nothing left to add, it corrects the total. */
   confirmPour(): void;
   saveStep(step: WeighingStep): void;
   undoStep(): void;
@@ -45,6 +47,7 @@ export function useWeighing(record: BatchRecord, onAdvance: () => void): Weighin
   const { locale, playHaptic } = useServices();
   const runAction = useRunAction();
   const [draft, setDraft] = useState(EMPTY_DRAFT);
+  const hasTypedAmount = draft.text !== '';
   const progress = calculateProgress(record);
   const currentLine =
     draft.selectedLineIndex === undefined
@@ -64,11 +67,11 @@ export function useWeighing(record: BatchRecord, onAdvance: () => void): Weighin
 
   function confirmPour(): void {
     if (!currentLine) return;
-    const { isDone, lineIndex } = currentLine;
-    if (draft.text === '') return isDone ? advance() : saveStep(createPourStep(currentLine));
+    const { isDone, lineIndex, remainingGrams } = currentLine;
+    if (!hasTypedAmount) return isDone ? advance() : saveStep(createPourStep(currentLine));
     const result = parseNumberInput(draft.text, locale, typedGramsSchema);
     if (!result.isValid) return setDraft({ ...draft, error: result.message });
-    if (isDone) saveStep({ type: 'pour', lineIndex, pouredGrams: result.value });
+    if (remainingGrams === 0) saveStep({ type: 'pour', lineIndex, pouredGrams: result.value });
     else saveStep(createPourStep(currentLine, result.value));
   }
 
@@ -81,13 +84,14 @@ export function useWeighing(record: BatchRecord, onAdvance: () => void): Weighin
     const result = runAction(finishWeighing, record.formulaId);
     if (!result.isSaved) return;
     playHaptic();
-    router.replace(`/batches/${encodeURIComponent(result.value)}`);
+    router.replace(getBatchRecordHref(result.value));
   }
 
   return {
     progress,
     currentLine,
     draft,
+    hasTypedAmount,
     changeText: (text) => setDraft({ ...draft, text, error: undefined }),
     selectLine: advance,
     confirmPour,

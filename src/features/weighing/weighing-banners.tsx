@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import type { NumberFormatter } from '@/shared/format/number-formatter';
 import { sumBy } from '@/shared/formulation/arithmetic';
-import type { BatchRecord, WeighingStep } from '@/shared/formulation/records/batch-record';
+import type { BatchRecord } from '@/shared/formulation/records/batch-record';
 import {
   getTopUps,
   overflowsBottle,
@@ -13,6 +13,7 @@ import {
 import { Banner } from '@/shared/ui/banner';
 import { useFormatter } from '@/shared/use-formatter';
 import { formatLineGrams } from './describe-line';
+import type { Weighing } from './use-weighing';
 
 interface OverPourBannerProps {
   record: BatchRecord;
@@ -45,20 +46,21 @@ export function OverPourBanner({
 
 interface RemainderBannerProps {
   current: LineProgress;
-  onStep(step: WeighingStep): void;
+  weighing: Weighing;
 }
 
 /** For a line that holds part of its target, after an under-pour or a scale-up. */
-export function RemainderBanner({ current, onStep }: RemainderBannerProps): ReactElement | null {
+export function RemainderBanner({ current, weighing }: RemainderBannerProps): ReactElement | null {
   const format = useFormatter();
   const { line, lineIndex, pouredGrams, remainingGrams, targetGrams } = current;
   if (pouredGrams === 0 || remainingGrams === 0) return null;
   const formatMass = (grams: number): string => `${formatLineGrams(line, grams, format)} g`;
+  const keepLine = (): void => weighing.saveStep({ type: 'keep', lineIndex });
   return (
     <Banner
       title={`${formatMass(remainingGrams)} left to add`}
       message={`${formatMass(pouredGrams)} of ${formatMass(targetGrams)} is in.`}
-      action={{ label: 'Keep as poured', onPress: () => onStep({ type: 'keep', lineIndex }) }}
+      action={weighing.hasTypedAmount ? undefined : { label: 'Keep as poured', onPress: keepLine }}
     />
   );
 }

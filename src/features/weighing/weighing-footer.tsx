@@ -1,20 +1,28 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
+import { useHasLargeText } from '@/shared/theme/use-has-large-text';
 import { Button } from '@/shared/ui/button';
 import { Row } from '@/shared/ui/layout';
 import type { Weighing } from './use-weighing';
 
 export function WeighingFooter({ weighing }: { weighing: Weighing }): ReactElement {
-  const { currentLine, progress, saveStep } = weighing;
-  if (!currentLine)
+  const { currentLine, progress, hasTypedAmount, saveStep } = weighing;
+  const hasLargeText = useHasLargeText();
+  if (!currentLine) {
     return <Button label="Finish weighing" icon={Check} onPress={weighing.finish} />;
+  }
 
   const { lineIndex, excessGrams, pouredGrams, isDone, isSkipped } = currentLine;
   const keepLine = (): void => saveStep({ type: 'keep', lineIndex });
-  if (excessGrams > 0) {
+  if (excessGrams > 0 && !hasTypedAmount) {
     return (
       <Row align="stretch">
-        <Button isFlexible label="Keep as poured" variant="secondary" onPress={keepLine} />
+        <Button
+          isFlexible={hasLargeText}
+          label="Keep as poured"
+          variant="secondary"
+          onPress={keepLine}
+        />
         <Button
           isFlexible
           label="Scale up"
@@ -25,8 +33,10 @@ export function WeighingFooter({ weighing }: { weighing: Weighing }): ReactEleme
   }
 
   const otherLines = progress.queue.filter((line) => line !== currentLine);
-  const canSkip = !isDone && !isSkipped && otherLines.some(({ line }) => line.source !== null);
-  const canLeaveOut = !isDone && !canSkip && pouredGrams === 0;
+  // Skipping or leaving out would drop a typed amount that is already in the bottle.
+  const canDefer = !isDone && !hasTypedAmount;
+  const canSkip = canDefer && !isSkipped && otherLines.some(({ line }) => line.source !== null);
+  const canLeaveOut = canDefer && !canSkip && pouredGrams === 0;
   const acceptLabel = otherLines.length > 0 ? 'Next material' : 'Done';
   return (
     <Row align="stretch">
@@ -40,7 +50,7 @@ export function WeighingFooter({ weighing }: { weighing: Weighing }): ReactEleme
       {canLeaveOut && <Button label="Leave out" variant="secondary" onPress={keepLine} />}
       <Button
         isFlexible
-        label={weighing.draft.text === '' ? acceptLabel : 'Confirm amount'}
+        label={hasTypedAmount ? 'Confirm amount' : acceptLabel}
         icon={Check}
         ignoresDoubleTap
         onPress={weighing.confirmPour}

@@ -6,6 +6,7 @@ import { previewStep } from '@/shared/formulation/weighing/weighing-progress';
 import { useServices } from '@/shared/services';
 import { Screen } from '@/shared/ui/screen';
 import { AllWeighedCard, CurrentLineCard } from './current-line-card';
+import { ExceededLimitsBanner } from './exceeded-limits-banner';
 import { LineList, listOtherLines, listTopUps, type LineListEntry } from './line-list';
 import { useWeighing } from './use-weighing';
 import { BatchSizeBanner, OverPourBanner, RemainderBanner } from './weighing-banners';
@@ -47,12 +48,13 @@ export function WeighingGuide({ record, warning }: WeighingGuideProps): ReactEle
         ) : (
           <AllWeighedCard progress={progress} />
         )}
-        {currentLine && <RemainderBanner current={currentLine} onStep={weighing.saveStep} />}
+        {currentLine && <RemainderBanner current={currentLine} weighing={weighing} />}
         {currentLine && scaledProgress ? (
           <OverPourBanner record={record} current={currentLine} scaledProgress={scaledProgress} />
         ) : (
           <BatchSizeBanner record={record} progress={progress} />
         )}
+        {record.steps.length > 0 && <ExceededLimitsBanner progress={progress} />}
       </LineList>
     </Screen>
   );

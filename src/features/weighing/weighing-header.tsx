@@ -1,4 +1,4 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -10,6 +10,7 @@ import type { ColorName } from '@/shared/theme/colors';
 import { RADIUS, SPACING } from '@/shared/theme/tokens';
 import { useColors } from '@/shared/theme/use-colors';
 import { Dialog } from '@/shared/ui/dialog';
+import { FormulaCaption } from '@/shared/ui/formula-caption';
 import { goBack } from '@/shared/ui/go-back';
 import { BackHeader } from '@/shared/ui/header';
 import { IconButton } from '@/shared/ui/icon-button';
@@ -52,13 +53,8 @@ export function WeighingHeader({ record, weighing }: WeighingHeaderProps): React
       />
       <Row gap="xs" style={styles.progress}>
         <Column gap="sm" isFlexible>
-          <Row gap="xs">
-            <Text variant="secondary" color="textMuted" numberOfLines={1} style={styles.name}>
-              {record.formula.name}
-            </Text>
-            <Text variant="secondary" color="textMuted" style={styles.trial}>
-              · Trial {record.formula.trialNumber}
-            </Text>
+          <Row justify="space-between">
+            <FormulaCaption formula={record.formula} />
             <Text variant="secondaryStrong" isTabular style={styles.position}>
               {currentLine ? `${currentLine.lineIndex + 1} of ${progress.lines.length}` : 'Done'}
             </Text>
@@ -66,7 +62,7 @@ export function WeighingHeader({ record, weighing }: WeighingHeaderProps): React
           <ProgressBar weighing={weighing} />
         </Column>
         <IconButton
-          icon={Trash2}
+          icon={Trash}
           label="Discard weighing"
           variant="muted"
           isDisabled={!hasSteps}
@@ -113,8 +109,6 @@ function ProgressBar({ weighing }: { weighing: Weighing }): ReactElement {
 
 const styles = StyleSheet.create({
   progress: { paddingLeft: SPACING.lg, paddingRight: SPACING.sm, paddingBottom: SPACING.xs },
-  name: { flexShrink: 1 },
-  trial: { flexGrow: 1, flexShrink: 0 },
-  position: { flexShrink: 0, paddingLeft: SPACING.xs },
+  position: { flexShrink: 0 },
   segment: { height: 5, borderRadius: RADIUS.pill },
 });

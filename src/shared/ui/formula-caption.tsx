@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { formatTrialLabel } from '../format/format-formula-names';
 import type { FormulaHeader } from '../formulation/records/formula';
 import { Row } from './layout';
 import { Text } from './text';
@@ -14,7 +15,7 @@ export function FormulaCaption({ formula }: { formula: CaptionedFormula }): Reac
         {formula.name}
       </Text>
       <Text variant="secondary" color="textMuted" style={styles.trial}>
-        · Trial {formula.trialNumber}
+        · {formatTrialLabel(formula)}
       </Text>
     </Row>
   );

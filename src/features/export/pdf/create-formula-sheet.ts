@@ -1,3 +1,4 @@
+import { formatTrialLabel } from '@/shared/format/format-formula-names';
 import { joinNames } from '@/shared/format/join-names';
 import { calculateBatch, type Batch } from '@/shared/formulation/batch';
 import type { Composition } from '@/shared/formulation/composition';
@@ -28,7 +29,7 @@ export function createFormulaSheet(composition: Composition, options: SheetOptio
   const tierRatios = calculateTierRatios(composition);
   return {
     title: formula.name,
-    subtitle: `Trial ${formula.trialNumber} · ${format.formatDate(date)}`,
+    subtitle: `${formatTrialLabel(formula)} · ${format.formatDate(date)}`,
     facts: listFacts(composition, batch, format),
     tiers: TIERS.map((tier) => ({
       label: `${tier} ${format.formatFixed(tierRatios[tier], 1)}%`,

@@ -5,9 +5,9 @@ import {
   type SafetyAssessment,
   type SafetyLine,
 } from '@/shared/formulation/safety/assess-safety';
+import { describeSources, formatLevel } from '@/shared/formulation/safety/describe-levels';
 import {
   describeLimit,
-  describeSources,
   describeStrength,
   describeVerdict,
   formatAllergenLabel,
@@ -71,13 +71,13 @@ export function createSafetyBlocks(
 }
 
 function createLimitRow(line: SafetyLine, format: SheetFormatter): SheetRow {
-  const sources = line.sources.map((source) => describeSources([source], format));
+  const sources = describeSources(line.sources, format);
   return {
     kind: 'item',
     label: line.name,
     marker: line.isExceeded ? 'danger' : 'successFill',
     cells: [
-      { text: `${format.formatAmount(line.levelPercent)}%`, isEmphasized: true },
+      { text: formatLevel(line, format), isEmphasized: true },
       { text: describeLimit(line, format) },
       { text: line.isExceeded ? 'Over' : 'Within' },
     ],

@@ -43,7 +43,7 @@ export function assessSafety(composition: Composition, tables: SafetyTables): Sa
       levelPercent: massFraction * concentratePercent,
     }));
   const uncheckedMaterials = findUncheckedMaterials(composition);
-  const lines = createLines(materialLevels, tables);
+  const lines = createSafetyLines(materialLevels, tables);
   const highestFraction = lines[0]?.limitFraction ?? 0;
   const verdictUnlessOver = uncheckedMaterials.length > 0 ? 'incomplete' : 'within';
   const specifications = listContributions(materialLevels, (material) =>
@@ -74,7 +74,11 @@ export function findUncheckedMaterials({ neatMaterials }: Composition): Material
     .map(({ material }) => material);
 }
 
-function createLines(materialLevels: LevelSource[], tables: SafetyTables): SafetyLine[] {
+/** Returns the restricted substances and groups of a product, highest `limitFraction` first. */
+export function createSafetyLines(
+  materialLevels: LevelSource[],
+  tables: SafetyTables,
+): SafetyLine[] {
   // Lowest limit first, so that a prohibited addition sets the limit of its standard's line.
   const contributions = listContributions(materialLevels, (material) =>
     findLimitLinks(material, tables),

@@ -32,6 +32,12 @@ test.each([
   expect(describeStrength(assessRow(materialId, 1), format)).toBe(expected);
 });
 
+test('does not show a batch that is within limits as stronger than the highest strength', () => {
+  expect(describeStrength(assessRow('eugenol', 12.501), format)).toBe(
+    'Within limits up to 19.99% concentrate by weight. This batch is at that strength.',
+  );
+});
+
 test('does not count a group sum as a substance', () => {
   expect(describeVerdict(assessRow('oakmoss-absolute', 1), format)).toBe('2 limits exceeded');
 });

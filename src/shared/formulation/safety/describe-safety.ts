@@ -1,6 +1,6 @@
 import type { NumberFormatter } from '../../format/number-formatter';
 import { roundHalfUp } from '../arithmetic';
-import type { SafetyAssessment, SafetyLine } from './assess-safety';
+import type { SafetyAssessment } from './assess-safety';
 import type { SafetyLimit } from './safety-limits';
 
 export const SCREENING_NOTICE =
@@ -25,9 +25,10 @@ export function describeVerdict(assessment: SafetyAssessment, format: NumberForm
 
 /** Says how strong this concentrate may be, and how strong the current batch is. */
 export function describeStrength(assessment: SafetyAssessment, format: NumberFormatter): string {
-  const { maxConcentratePercent, concentratePercent, uncheckedMaterials } = assessment;
-  if (maxConcentratePercent === 0)
+  const { maxConcentratePercent, uncheckedMaterials } = assessment;
+  if (maxConcentratePercent === 0) {
     return 'It holds a prohibited substance, so it is over at any strength.';
+  }
   const subject =
     uncheckedMaterials.length > 0
       ? `${format.formatCount(uncheckedMaterials.length, 'material is', 'materials are')} not checked. What is known stays within`
@@ -36,20 +37,28 @@ export function describeStrength(assessment: SafetyAssessment, format: NumberFor
     maxConcentratePercent === 100
       ? 'at any strength'
       : `up to ${formatMaxStrength(assessment, format)} concentrate by weight`;
-  const batchStrength =
-    concentratePercent === 100
-      ? 'is undiluted'
-      : `holds ${format.formatNumber(concentratePercent, getStrengthDecimals(assessment))}%`;
-  return `${subject} limits ${range}. This batch ${batchStrength}.`;
+  return `${subject} limits ${range}. This batch ${describeBatchStrength(assessment, format)}.`;
+}
+
+function describeBatchStrength(assessment: SafetyAssessment, format: NumberFormatter): string {
+  const { verdict, concentratePercent } = assessment;
+  if (concentratePercent === 100) return 'is undiluted';
+  const shownPercent = roundHalfUp(concentratePercent, getStrengthDecimals(assessment));
+  // Balance ends exactly at the maximum, where rounding to nearest could read as above it.
+  if (verdict !== 'over' && shownPercent >= roundDownMaxStrength(assessment)) {
+    return 'is at that strength';
+  }
+  return `holds ${format.formatNumber(shownPercent)}%`;
+}
+
+export function formatMaxStrength(assessment: SafetyAssessment, format: NumberFormatter): string {
+  return `${format.formatNumber(roundDownMaxStrength(assessment))}%`;
 }
 
 /** Rounds down, so that a batch made at the figure shown is within limits. */
-export function formatMaxStrength(assessment: SafetyAssessment, format: NumberFormatter): string {
-  const { maxConcentratePercent } = assessment;
-  const decimals = getStrengthDecimals(assessment);
-  const scale = 10 ** decimals;
-  const shown = Math.floor(roundHalfUp(maxConcentratePercent * scale, MAX_DECIMALS)) / scale;
-  return `${format.formatNumber(shown, decimals)}%`;
+function roundDownMaxStrength(assessment: SafetyAssessment): number {
+  const scale = 10 ** getStrengthDecimals(assessment);
+  return Math.floor(roundHalfUp(assessment.maxConcentratePercent * scale, MAX_DECIMALS)) / scale;
 }
 
 /** One decimal, and more for a maximum that is below 1% or close to the batch's strength. */
@@ -62,7 +71,7 @@ function getStrengthDecimals({
 }
 
 /** The decimals, from 2 to 6, that show `digitCount` significant digits of `value`. */
-function getSignificantDecimals(value: number, digitCount: number): number {
+export function getSignificantDecimals(value: number, digitCount: number): number {
   const decimals = digitCount - 1 - Math.floor(Math.log10(value));
   return Math.min(MAX_DECIMALS, Math.max(2, decimals));
 }
@@ -72,17 +81,6 @@ export function describeLimit(limit: SafetyLimit, format: NumberFormatter): stri
   const figure =
     limit.limitPercent === 0 ? 'Prohibited' : `${format.formatNumber(limit.limitPercent)}%`;
   return `${figure} (${limit.authority})`;
-}
-
-/** "Litsea Oil 0.541% · Lemon Oil 0.031%": all to the third significant digit of the largest. */
-export function describeSources(sources: SafetyLine['sources'], format: NumberFormatter): string {
-  const decimals = getSignificantDecimals(sources[0]?.levelPercent ?? 1, 3);
-  return sources
-    .map(
-      ({ material, levelPercent }) =>
-        `${material.name} ${format.formatNumber(levelPercent, decimals)}%`,
-    )
-    .join(' · ');
 }
 
 /** The allergen names as they follow "Parfum" in a list of ingredients. */
