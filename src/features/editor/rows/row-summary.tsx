@@ -24,9 +24,9 @@ export function RowSummary({
   onShowEntry,
 }: RowSummaryProps): ReactElement | null {
   const { formatCount } = useFormatter();
-  if (entries.length === 0) return null;
-
   const rowEntries = entries.filter((entry) => entry.type === 'row');
+  if (rowEntries.length === 0) return null;
+
   const overCeilingCount = new Set(rowEntries.flatMap((entry) => entry.overCeilingMaterials)).size;
   const firstOverCeilingIndex = entries.findIndex(
     (entry) => entry.type === 'row' && entry.overCeilingMaterials.length > 0,
