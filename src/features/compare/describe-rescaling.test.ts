@@ -28,6 +28,17 @@ test('names a material that was added', () => {
   expect(describeRescaling(deltas)).toMatch(/^The real change is in Fig\./);
 });
 
+test('does not name a locked material that kept its share', () => {
+  const deltas = createDeltas({
+    Fig: [20, 50],
+    Oud: [20, 20],
+    Iris: [30, 15],
+    Musk: [20, 10],
+    Rose: [10, 5],
+  });
+  expect(describeRescaling(deltas)).toMatch(/^The real change is in Fig\. The other 3 /);
+});
+
 test('names the solvent when every material moved by one factor', () => {
   const deltas = createDeltas({ Iris: [50, 25], Musk: [30, 15], Rose: [20, 10] });
   expect(describeRescaling(deltas)).toMatch(/solvent/);

@@ -11,17 +11,19 @@ const MAX_NAMED_COUNT = 4;
  * sentence that names the few that did not; otherwise `undefined`.
  */
 export function describeRescaling(deltas: readonly MaterialDelta[]): string | undefined {
-  const medianFactor = deltas.map(getFactor).sort((a, b) => a - b)[Math.floor(deltas.length / 2)];
+  const factors = deltas.map(getFactor).sort((left, right) => left - right);
+  const medianFactor = factors[Math.floor(factors.length / 2)] ?? 1;
   const isRescaled = (delta: MaterialDelta): boolean =>
-    delta.isChanged &&
     delta.a.tiers.join() === delta.b.tiers.join() &&
-    Math.abs(getFactor(delta) / (medianFactor ?? 1) - 1) < RELATIVE_TOLERANCE;
-  const editedNames = deltas
+    Math.abs(getFactor(delta) / medianFactor - 1) < RELATIVE_TOLERANCE;
+  const changedDeltas = deltas.filter((delta) => delta.isChanged);
+  const editedNames = changedDeltas
     .filter((delta) => !isRescaled(delta))
     .map(({ material }) => material.name);
-  const rescaledCount = deltas.length - editedNames.length;
-  if (rescaledCount < MIN_RESCALED_COUNT || editedNames.length > MAX_NAMED_COUNT) return undefined;
-  if (editedNames.length === 0) return 'The blend is the same. Only its solvent content differs.';
+  const rescaledCount = changedDeltas.length - editedNames.length;
+  if (rescaledCount < MIN_RESCALED_COUNT) return undefined;
+  if (deltas.every(isRescaled)) return 'The blend is the same. Only its solvent content differs.';
+  if (editedNames.length === 0 || editedNames.length > MAX_NAMED_COUNT) return undefined;
   return `The real change is in ${joinNames(editedNames)}. The other ${rescaledCount} keep their ratios to one another.`;
 }
 
