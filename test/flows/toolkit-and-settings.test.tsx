@@ -32,7 +32,7 @@ describe('toolkit', () => {
   test("mass to drops uses a picked material's drop mass", async () => {
     await renderApp('/toolkit');
     await pressControl('Mass to drops', 'radio');
-    await pressControl(/Choose, or type below/);
+    await pressControl(/Choose/);
     fireEvent.press(await screen.findByText('Hedione'));
     expect(await screen.findByText('45 drops')).toBeOnTheScreen();
   });

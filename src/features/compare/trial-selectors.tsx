@@ -61,7 +61,7 @@ function TrialSelector({
         style={[styles.selector, { backgroundColor: colors.surface, borderColor: colors.border }]}
       >
         <Row isWrapping isFlexible style={styles.label}>
-          <Row style={styles.side}>
+          <Row gap="xs" style={styles.side}>
             <SeriesSwatch series={SIDE_STYLES[side]} />
             <Text variant="secondaryStrong" color={SIDE_STYLES[side].color}>
               {side}
@@ -87,15 +87,14 @@ function TrialSelector({
 const styles = StyleSheet.create({
   row: { gap: 0, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   label: { gap: 0, paddingVertical: SPACING.xs },
-  side: { marginRight: SPACING.sm },
+  side: { marginRight: 6 },
   selector: {
     flex: 1,
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    paddingLeft: SPACING.md,
-    paddingRight: SPACING.sm,
+    paddingLeft: 10,
+    paddingRight: 6,
     borderWidth: 1,
     borderRadius: RADIUS.card,
   },

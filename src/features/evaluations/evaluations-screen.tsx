@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { updateEvaluation } from '@/data/actions/update-evaluation';
 import { useRunAction } from '@/data/workspace/use-run-action';
-import { formatTrialCaption } from '@/shared/format/format-formula-names';
 import { BLOTTER_TIMES } from '@/shared/formulation/records/evaluation';
 import { ListCard } from '@/shared/ui/card';
 import { BackHeader } from '@/shared/ui/header';
 import { NotFoundScreen } from '@/shared/ui/not-found-screen';
 import { Screen } from '@/shared/ui/screen';
 import { Section } from '@/shared/ui/section';
-import { Text } from '@/shared/ui/text';
 import { BlotterNoteRow } from './blotter-note-row';
 import { MacerationCard } from './maceration-card';
 import { RatingsCard } from './ratings-card';
@@ -21,10 +19,7 @@ export function EvaluationsScreen({ formulaId }: { formulaId: string }): ReactEl
 
   const { formula, evaluation, maceration } = records;
   return (
-    <Screen header={<BackHeader title="Evaluations" />}>
-      <Text variant="secondary" color="textMuted" align="center">
-        {formatTrialCaption(formula)}
-      </Text>
+    <Screen header={<BackHeader title="Evaluations" formula={formula} />}>
       <MacerationCard formulaId={formulaId} maceration={maceration} />
       <RatingsCard formulaId={formulaId} radar={evaluation?.radar ?? null} />
       <Section title="Blotter">

@@ -15,9 +15,10 @@ import { Chip } from '@/shared/ui/chip';
 import { DecimalRow } from '@/shared/ui/decimal-row';
 import { goBack } from '@/shared/ui/go-back';
 import { Row } from '@/shared/ui/layout';
-import { ListRow } from '@/shared/ui/list-row';
+import { listRowStyles } from '@/shared/ui/list-row';
 import { NotFoundSheet } from '@/shared/ui/not-found-sheet';
 import { Sheet } from '@/shared/ui/sheet';
+import { Text } from '@/shared/ui/text';
 import { useShowToast } from '@/shared/ui/toast-context';
 import { useFormatter } from '@/shared/use-formatter';
 import { useToday } from '@/shared/use-today';
@@ -81,10 +82,10 @@ function MacerationForm({ formula, maceration }: MacerationFormProps): ReactElem
       }
     >
       <ListCard>
-        <ListRow
-          title="Start date"
-          trailing={<DatePicker label="Start date" value={startDate} onChange={setStartDate} />}
-        />
+        <Row justify="space-between" isWrapping style={listRowStyles.row}>
+          <Text>Start date</Text>
+          <DatePicker label="Start date" value={startDate} onChange={setStartDate} />
+        </Row>
         <DecimalRow
           label="Length"
           hint={
@@ -98,7 +99,7 @@ function MacerationForm({ formula, maceration }: MacerationFormProps): ReactElem
           onChangeText={setTargetText}
         />
       </ListCard>
-      <Row>
+      <Row gap="xs" isWrapping>
         {PRESET_TARGET_DAYS.map((dayCount) => (
           <Chip
             key={dayCount}

@@ -40,7 +40,7 @@ export function SettingsScreen({ backupSection }: { backupSection: ReactNode }):
         <CurrencyRow />
         <ListRow title="About" onPress={() => router.push('/about')} />
       </ListCard>
-      <Column align="center" style={styles.signature}>
+      <Column align="center" style={styles.footer}>
         <Text variant="cardTitle">Mouillette</Text>
         <Text variant="secondary" color="textMuted" align="center">
           No account. No servers. Works offline.
@@ -50,4 +50,4 @@ export function SettingsScreen({ backupSection }: { backupSection: ReactNode }):
   );
 }
 
-const styles = StyleSheet.create({ signature: { paddingTop: SPACING.md } });
+const styles = StyleSheet.create({ footer: { paddingTop: SPACING.md } });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { bandLimitSchema } from '@/shared/formulation/records/settings';
 import type { Tier } from '@/shared/formulation/vocabulary';
 import { TIER_COLOR_NAMES } from '@/shared/theme/colors';
@@ -12,6 +12,7 @@ import { Column, Row } from '@/shared/ui/layout';
 import { Text } from '@/shared/ui/text';
 import { useNumberField } from '@/shared/ui/use-autosave-field';
 
+const NAME_WIDTH = 46;
 const FIELD_WIDTH = 58;
 
 interface TierBandRowProps {
@@ -26,6 +27,7 @@ export function TierBandRow({
   onChange,
 }: TierBandRowProps): ReactElement {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const minimumField = useNumberField({
     value: minimum,
     schema: bandLimitSchema,
@@ -44,27 +46,29 @@ export function TierBandRow({
   } as const;
   return (
     <Column gap="xs" style={styles.row}>
-      <Row>
+      <Row isWrapping>
         <TierDot tier={tier} />
-        <Text variant="bodyMedium" style={styles.name}>
+        <Text variant="bodyMedium" style={{ minWidth: NAME_WIDTH * fontScale }}>
           {tier}
         </Text>
         <View style={[styles.track, { backgroundColor: colors.surfaceVariant }]}>
           <View style={[styles.band, bandStyle]} />
         </View>
-        <DecimalInput
-          label={`${tier} minimum`}
-          width={FIELD_WIDTH}
-          isInvalid={isReversed || minimumField.error !== undefined}
-          {...minimumField.inputProps}
-        />
-        <Text color="textMuted">–</Text>
-        <DecimalInput
-          label={`${tier} maximum`}
-          width={FIELD_WIDTH}
-          isInvalid={isReversed || maximumField.error !== undefined}
-          {...maximumField.inputProps}
-        />
+        <Row>
+          <DecimalInput
+            label={`${tier} minimum`}
+            width={FIELD_WIDTH}
+            isInvalid={isReversed || minimumField.error !== undefined}
+            {...minimumField.inputProps}
+          />
+          <Text color="textMuted">–</Text>
+          <DecimalInput
+            label={`${tier} maximum`}
+            width={FIELD_WIDTH}
+            isInvalid={isReversed || maximumField.error !== undefined}
+            {...maximumField.inputProps}
+          />
+        </Row>
       </Row>
       <FieldError message={minimumField.error ?? maximumField.error} />
     </Column>
@@ -73,7 +77,7 @@ export function TierBandRow({
 
 const styles = StyleSheet.create({
   row: { paddingLeft: SPACING.lg, paddingRight: SPACING.md, paddingVertical: SPACING.sm },
-  name: { minWidth: 46 },
-  track: { flex: 1, borderRadius: RADIUS.pill, overflow: 'hidden' },
+
+  track: { flex: 1, minWidth: SPACING.xl, borderRadius: RADIUS.pill, overflow: 'hidden' },
   band: { height: 8, minWidth: 2, borderRadius: RADIUS.pill },
 });

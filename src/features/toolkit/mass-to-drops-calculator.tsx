@@ -58,7 +58,7 @@ export function MassToDropsCalculator(): ReactElement {
         <DecimalRow label="Mass" unit="g" {...grams.rowProps} />
         <ListRow
           title="Material"
-          value={material?.name ?? 'Choose, or type below'}
+          value={material?.name ?? 'Choose'}
           onPress={() =>
             openRequest({
               kind: 'picker',

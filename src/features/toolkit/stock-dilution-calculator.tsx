@@ -36,7 +36,7 @@ export function StockDilutionCalculator(): ReactElement {
       <ListCard>
         <DecimalRow label="Neat amount" unit="g" {...neatGrams.rowProps} />
         <DecimalRow label="Stock strength" unit="%" {...strength.rowProps} />
-        <Row isWrapping style={styles.strengths}>
+        <Row gap="xs" isWrapping style={styles.strengths}>
           {COMMON_STRENGTHS.map((percent) => (
             <Chip
               key={percent}
