@@ -30,7 +30,9 @@ function parseJsonColumns(row: object) {
 export function expectStoreToMatchDatabase({ services, store }: Workspace) {
   const state = store.getState();
   const storedState = loadWorkspaceState(services, state.database);
-  expect(state.materialsById).toEqual(storedState.materialsById);
+  expect(Object.fromEntries(state.materialsById)).toEqual(
+    Object.fromEntries(storedState.materialsById),
+  );
   expect(state.inventoryByMaterialId).toEqual(storedState.inventoryByMaterialId);
   expect(state.settings).toEqual(storedState.settings);
 }
