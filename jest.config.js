@@ -1,9 +1,6 @@
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/src/$1',
   '^@(modules|dev|test)/(.*)$': '<rootDir>/$1/$2',
-  // Metro bundles this source, whose gesture callbacks become worklets; the CommonJS build's do not.
-  '^react-native-gesture-handler/ReanimatedSwipeable$':
-    '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
   '^lucide-react-native/icons/(.*)$':
     '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
 };
@@ -35,6 +32,8 @@ function createPlatformProject(platform, testMatch) {
 }
 
 module.exports = {
+  // The default is one fewer than the cores, which leaves a two-core machine half idle.
+  maxWorkers: '100%',
   testTimeout: 120_000,
   projects: [
     {

@@ -8,6 +8,7 @@ const previewUrl = process.env.PREVIEW_URL;
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  workers: '100%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

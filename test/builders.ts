@@ -11,7 +11,7 @@ export {
   buildMaterial,
 } from '@dev/workspaces/record-builders';
 
-export function buildCatalog({ materials = [], formulas = [] }: WorkspaceRecords = {}) {
+function buildCatalog({ materials = [], formulas = [] }: WorkspaceRecords = {}) {
   return {
     findMaterial: (id: string) =>
       [...materials, ...BUILT_IN_MATERIALS].find((material) => material.id === id),

@@ -5,7 +5,7 @@ import { FAMILIES, TIERS } from '@/shared/formulation/vocabulary';
 import { buildFormula, buildMaterial } from './record-builders';
 import type { WorkspaceRecords } from './workspace-records';
 
-export interface WorkspaceSize {
+interface WorkspaceSize {
   formulaCount: number;
   materialCount: number;
 }

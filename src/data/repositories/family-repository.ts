@@ -1,7 +1,7 @@
 import type { Database } from '@/shared/database-driver';
 import { foldText } from '@/shared/format/fold-text';
 
-export interface FamilySummary {
+interface FamilySummary {
   rootId: string;
   /** The most recently edited trial whose name matches. */
   formulaId: string;

@@ -42,7 +42,7 @@ export function selectNextTrialNumber(database: Database, rootId: string): numbe
   return (database.getFirst<{ trialNumber: number | null }>(sql, [rootId])?.trialNumber ?? 0) + 1;
 }
 
-export interface FormulaCounts {
+interface FormulaCounts {
   formulaCount: number;
   itemCount: number;
 }

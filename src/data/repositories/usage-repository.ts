@@ -3,7 +3,7 @@ import type { Formula } from '@/shared/formulation/records/formula';
 import { SIZE_LIMITS } from '@/shared/formulation/size-limits';
 import type { Steps } from '../workspace/steps';
 
-export type FormulaUsage = Pick<Formula, 'id' | 'name' | 'trialNumber'>;
+type FormulaUsage = Pick<Formula, 'id' | 'name' | 'trialNumber'>;
 
 /** Returns the formulas that have a row of the material. A negative `limit` returns all. */
 export function selectMaterialUsages(

@@ -5,7 +5,7 @@ import { useWorkspace } from './workspace-context';
 
 export type ActionResult<Value> = { isSaved: true; value: Value } | { isSaved: false };
 
-export type RunAction = <Arguments extends unknown[], Value>(
+type RunAction = <Arguments extends unknown[], Value>(
   action: (workspace: Workspace, ...actionArguments: Arguments) => Value,
   ...actionArguments: Arguments
 ) => ActionResult<Value>;

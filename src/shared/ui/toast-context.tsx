@@ -8,7 +8,7 @@ import {
 } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-export interface Toast {
+interface Toast {
   message: string;
   tone?: 'danger';
   action?: { label: string; onPress(): void };

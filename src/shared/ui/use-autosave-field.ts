@@ -5,7 +5,7 @@ import { validateInput, type InputResult } from '../format/validate-input';
 import { useServices } from '../services';
 import { useFormatter } from '../use-formatter';
 
-export interface AutosaveField {
+interface AutosaveField {
   error: string | undefined;
   inputProps: {
     value: string;
