@@ -3,6 +3,7 @@ import type { Scene } from '../support/scene';
 import { SLOW_CLICK } from '../support/slow-click';
 
 const IN_PROGRESS_URL = '/formulas/iris/weighing?workspace=sample';
+const OVER_LIMIT_URL = '/formulas/ambre/weighing?workspace=sample';
 const RECORD_URL = '/batches/fig-3-batch?workspace=sample';
 
 const pressButton = (page: Page, name: string) =>
@@ -19,12 +20,17 @@ async function weighRemainingLines(page: Page) {
 }
 
 export const scenes: Scene[] = [
-  { name: 'weighing-start-over-limit', url: '/formulas/ambre/weighing?workspace=sample' },
+  { name: 'weighing-start-over-limit', url: OVER_LIMIT_URL },
   { name: 'weighing-step', url: IN_PROGRESS_URL },
   {
     name: 'weighing-over-pour',
     url: IN_PROGRESS_URL,
     prepare: (page) => confirmAmount(page, '1.3'),
+  },
+  {
+    name: 'weighing-over-limit-as-poured',
+    url: OVER_LIMIT_URL,
+    prepare: (page) => confirmAmount(page, '0.7'),
   },
   {
     name: 'weighing-top-up',

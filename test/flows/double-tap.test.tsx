@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { selectFamilyTrials } from '@/data/repositories/formula-repository';
 import { buildFormula, buildMaterial } from '../builders';
 import { doubleTapButton, pressControl, renderApp } from '../render-app';
@@ -32,5 +32,14 @@ describe('a double tap', () => {
     await renderApp('/formulas/fig/weighing', RECORDS);
     await doubleTapButton('Next material');
     expect(screen.getByRole('heading', { name: 'Moss' })).toBeOnTheScreen();
+  });
+
+  test('on Scale up does not mark the first top-up as poured', async () => {
+    await renderApp('/formulas/fig/weighing', RECORDS);
+    await pressControl('Next material');
+    fireEvent.changeText(screen.getByLabelText('Poured'), '1');
+    await pressControl('Confirm amount');
+    await doubleTapButton('Scale up');
+    expect(screen.getByRole('heading', { name: 'Iris' })).toBeOnTheScreen();
   });
 });

@@ -62,7 +62,7 @@ function ChangeRow({ change }: { change: PartsChange }): ReactElement {
       aria-label={`${name}, from ${before} to ${after}`}
       justify="flex-end"
       isWrapping={isStacked}
-      style={[listRowStyles.row, styles.row]}
+      style={listRowStyles.row}
     >
       <Column gap="xs" isFlexible={!isStacked} style={isStacked && styles.fullWidth}>
         <Text variant="bodyMedium">
@@ -90,7 +90,6 @@ function ChangeRow({ change }: { change: PartsChange }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { rowGap: 2 },
   fullWidth: { width: '100%' },
   balancedParts: { minWidth: 58 },
 });

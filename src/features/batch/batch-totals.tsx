@@ -4,6 +4,7 @@ import type { Batch } from '@/shared/formulation/batch';
 import type { FormulaHeader } from '@/shared/formulation/records/formula';
 import { SOLVENT_PROPERTIES } from '@/shared/formulation/vocabulary';
 import { SPACING } from '@/shared/theme/tokens';
+import { useHasLargeText } from '@/shared/theme/use-has-large-text';
 import { Card, ListCard } from '@/shared/ui/card';
 import { Row } from '@/shared/ui/layout';
 import { ListRow } from '@/shared/ui/list-row';
@@ -18,13 +19,14 @@ interface BatchMassesProps {
 
 export function BatchMasses({ formula, batch }: BatchMassesProps): ReactElement {
   const { formatGrams, formatCarrierGrams } = useFormatter();
+  const cardStyle = [styles.card, useHasLargeText() && styles.fullWidth];
   return (
-    <Row gap="md" align="stretch">
-      <Card style={styles.card}>
+    <Row gap="md" align="stretch" isWrapping>
+      <Card style={cardStyle}>
         <Stat label="Concentrate" value={`${formatGrams(batch.concentrateGrams)} g`} />
       </Card>
       {batch.carrierGrams > 0 && (
-        <Card style={styles.card}>
+        <Card style={cardStyle}>
           <Stat
             label={SOLVENT_PROPERTIES[formula.carrier].name}
             value={`${formatCarrierGrams(batch.carrierGrams)} g`}
@@ -50,4 +52,7 @@ export function BatchStrengthSection({ batch }: { batch: Batch }): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ card: { flex: 1, paddingVertical: SPACING.md } });
+const styles = StyleSheet.create({
+  card: { flex: 1, paddingVertical: SPACING.md },
+  fullWidth: { minWidth: '100%' },
+});

@@ -35,7 +35,7 @@ export function ShortageBanner({ batch }: { batch: Batch }): ReactElement | null
     .slice(0, MAX_NAMED_SHORTAGE_COUNT)
     .map(
       ({ material, neededGrams, stockGrams }) =>
-        `${material.name}: needs ${formatGrams(neededGrams)} g, you have ${formatGrams(stockGrams)} g`,
+        `${material.name}: needs ${formatGrams(neededGrams)}\u00A0g, you have ${formatGrams(stockGrams)}\u00A0g`,
     );
   if (shortages.length > descriptions.length) descriptions.push('The rest are marked below');
   return (

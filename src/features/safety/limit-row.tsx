@@ -11,6 +11,7 @@ import {
   summarizeSources,
 } from '@/shared/formulation/safety/describe-levels';
 import { SPACING } from '@/shared/theme/tokens';
+import { useHasLargeText } from '@/shared/theme/use-has-large-text';
 import { Icon } from '@/shared/ui/icon';
 import { Column, Row } from '@/shared/ui/layout';
 import { Meter } from '@/shared/ui/meter';
@@ -28,6 +29,7 @@ const PROHIBITION_BY_AUTHORITY: Record<SafetyLine['authority'], string> = {
 export function LimitRow({ line }: { line: SafetyLine }): ReactElement {
   const format = useFormatter();
   const [isExpanded, setIsExpanded] = useLayoutState(false);
+  const hasLargeText = useHasLargeText();
   const isExpandable = hasMinorSources(line);
   const { isExceeded, limitPercent, authority } = line;
   const isProhibited = limitPercent === 0;
@@ -35,8 +37,8 @@ export function LimitRow({ line }: { line: SafetyLine }): ReactElement {
   const content = (
     <Column gap="sm" style={styles.row}>
       <Column>
-        <Row align="flex-start">
-          <Text variant="bodyMedium" isFlexible>
+        <Row align="flex-start" justify="flex-end" isWrapping>
+          <Text variant="bodyMedium" isFlexible style={hasLargeText && styles.fullWidth}>
             {line.name}
           </Text>
           <Text variant="bodyStrong" color={isExceeded ? 'danger' : 'text'} isTabular>
@@ -82,4 +84,5 @@ export function LimitRow({ line }: { line: SafetyLine }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  fullWidth: { minWidth: '100%' },
 });

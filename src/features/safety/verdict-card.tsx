@@ -67,7 +67,7 @@ export function VerdictCard({ assessment, formula }: VerdictCardProps): ReactEle
       <Text variant="secondary" color={text}>
         {describeStrength(assessment, format)}
       </Text>
-      <Row justify="space-between" isWrapping style={styles.batch}>
+      <Row justify="space-between" isWrapping>
         <Text variant="secondary" color={text}>
           For {describeBatchSize(formula, format)}
         </Text>
@@ -82,7 +82,6 @@ export function VerdictCard({ assessment, formula }: VerdictCardProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACING.lg, paddingBottom: 0, borderRadius: RADIUS.card },
-  batch: { rowGap: 0 },
+  card: { padding: SPACING.lg, paddingBottom: SPACING.xs, borderRadius: RADIUS.card },
   headline: { paddingBottom: SPACING.xs },
 });

@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useHasLargeText } from '@/shared/theme/use-has-large-text';
@@ -5,56 +6,55 @@ import { Button } from '@/shared/ui/button';
 import { Row } from '@/shared/ui/layout';
 import type { Weighing } from './use-weighing';
 
+interface FooterAction {
+  label: string;
+  icon?: LucideIcon;
+  onPress(): void;
+}
+
+/** Both buttons stay mounted from step to step, so that a double tap never acts on the next one. */
 export function WeighingFooter({ weighing }: { weighing: Weighing }): ReactElement {
-  const { currentLine, progress, hasTypedAmount, saveStep } = weighing;
   const hasLargeText = useHasLargeText();
-  if (!currentLine) {
-    return <Button label="Finish weighing" icon={Check} onPress={weighing.finish} />;
-  }
-
-  const { lineIndex, excessGrams, pouredGrams, isDone, isSkipped } = currentLine;
-  const keepLine = (): void => saveStep({ type: 'keep', lineIndex });
-  if (excessGrams > 0 && !hasTypedAmount) {
-    return (
-      <Row align="stretch">
-        <Button
-          isFlexible={hasLargeText}
-          label="Keep as poured"
-          variant="secondary"
-          onPress={keepLine}
-        />
-        <Button
-          isFlexible
-          label="Scale up"
-          onPress={() => saveStep({ type: 'scaleUp', lineIndex })}
-        />
-      </Row>
-    );
-  }
-
-  const otherLines = progress.queue.filter((line) => line !== currentLine);
-  // Skipping or leaving out would drop a typed amount that is already in the bottle.
-  const canDefer = !isDone && !hasTypedAmount;
-  const canSkip = canDefer && !isSkipped && otherLines.some(({ line }) => line.source !== null);
-  const canLeaveOut = canDefer && !canSkip && pouredGrams === 0;
-  const acceptLabel = otherLines.length > 0 ? 'Next material' : 'Done';
+  const secondaryAction = getSecondaryAction(weighing);
   return (
     <Row align="stretch">
-      {canSkip && (
+      {secondaryAction && (
         <Button
-          label="Skip"
+          {...secondaryAction}
           variant="secondary"
-          onPress={() => saveStep({ type: 'skip', lineIndex })}
+          isFlexible={hasLargeText}
+          ignoresDoubleTap
         />
       )}
-      {canLeaveOut && <Button label="Leave out" variant="secondary" onPress={keepLine} />}
-      <Button
-        isFlexible
-        label={hasTypedAmount ? 'Confirm amount' : acceptLabel}
-        icon={Check}
-        ignoresDoubleTap
-        onPress={weighing.confirmPour}
-      />
+      <Button {...getPrimaryAction(weighing)} isFlexible ignoresDoubleTap />
     </Row>
   );
+}
+
+function getPrimaryAction(weighing: Weighing): FooterAction {
+  const { currentLine, progress, hasTypedAmount, confirmPour, saveStep, finish } = weighing;
+  if (!currentLine) return { label: 'Finish weighing', icon: Check, onPress: finish };
+  if (hasTypedAmount) return { label: 'Confirm amount', icon: Check, onPress: confirmPour };
+  const { lineIndex, excessGrams } = currentLine;
+  if (excessGrams > 0) {
+    return { label: 'Scale up', onPress: () => saveStep({ type: 'scaleUp', lineIndex }) };
+  }
+  const isLastLine = progress.queue.every((line) => line === currentLine);
+  return { label: isLastLine ? 'Done' : 'Next material', icon: Check, onPress: confirmPour };
+}
+
+/** There is none while an amount is typed: it is already in the bottle, and would go unrecorded. */
+function getSecondaryAction(weighing: Weighing): FooterAction | undefined {
+  const { currentLine, progress, hasTypedAmount, saveStep } = weighing;
+  if (!currentLine || currentLine.isDone || hasTypedAmount) return undefined;
+  const { lineIndex, excessGrams, pouredGrams, isSkipped } = currentLine;
+  const keepLine = (): void => saveStep({ type: 'keep', lineIndex });
+  if (excessGrams > 0) return { label: 'Keep as poured', onPress: keepLine };
+  const hasOtherMaterial = progress.queue.some(
+    (other) => other !== currentLine && other.line.source !== null,
+  );
+  if (hasOtherMaterial && !isSkipped) {
+    return { label: 'Skip', onPress: () => saveStep({ type: 'skip', lineIndex }) };
+  }
+  return pouredGrams === 0 ? { label: 'Leave out', onPress: keepLine } : undefined;
 }

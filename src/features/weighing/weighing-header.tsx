@@ -53,7 +53,7 @@ export function WeighingHeader({ record, weighing }: WeighingHeaderProps): React
       />
       <Row gap="xs" style={styles.progress}>
         <Column gap="sm" isFlexible>
-          <Row justify="space-between">
+          <Row gap="lg" justify="space-between">
             <FormulaCaption formula={record.formula} />
             <Text variant="secondaryStrong" isTabular style={styles.position}>
               {currentLine ? `${currentLine.lineIndex + 1} of ${progress.lines.length}` : 'Done'}
