@@ -1,3 +1,4 @@
+import { createRandomId } from '@/shared/create-random-id';
 import type { Services } from '@/shared/services';
 import { version } from '../../package.json';
 import { createBrowserExports, pickBrowserFile, printInBrowser } from './browser-files';
@@ -19,7 +20,7 @@ export async function createPreviewServices(parameters: URLSearchParams): Promis
     keepScreenAwake: () => () => undefined,
     DatePicker: BrowserDatePicker,
     getCurrentTime: () => new Date(),
-    createId: () => crypto.randomUUID(),
+    createId: () => createRandomId((bytes) => crypto.getRandomValues(bytes)),
     locale: getBrowserLocale(),
     appVersion: version,
   };

@@ -1,4 +1,5 @@
 import { BUILT_IN_MATERIALS } from '@/data/reference/built-in-materials';
+import { createRandomId } from '@/shared/create-random-id';
 import type { Formula } from '@/shared/formulation/records/formula';
 import { TIER_DEFAULTS, type Material } from '@/shared/formulation/records/material';
 import { FAMILIES, TIERS } from '@/shared/formulation/vocabulary';
@@ -34,13 +35,9 @@ function pickRandom<Value>(values: readonly Value[], random: Random): Value {
   return values[Math.floor(random() * values.length)] as Value;
 }
 
-/** As long as the UUIDs that the app creates, so that files and indexes have their real size. */
+/** In the app's own form, so that files and indexes have their real size. */
 function generateId(random: Random): string {
-  const generateDigits = (): string =>
-    Math.floor(random() * 2 ** 32)
-      .toString(16)
-      .padStart(8, '0');
-  return Array.from({ length: 4 }, generateDigits).join('-').padEnd(36, '0');
+  return createRandomId((bytes) => bytes.set(bytes.map(() => random() * 256)));
 }
 
 /** The formulas are newest first. The first has 150 rows, and the others 40. */

@@ -1,7 +1,7 @@
 import type { Database } from '@/shared/database-driver';
 import { upsertBatchRecord } from '../repositories/batch-record-repository';
 import { upsertEvaluation } from '../repositories/evaluation-repository';
-import { insertFormulaWithoutUsages } from '../repositories/formula-repository';
+import { upsertFormulaWithoutUsages } from '../repositories/formula-repository';
 import { upsertInventoryEntry } from '../repositories/inventory-repository';
 import { upsertMaceration } from '../repositories/maceration-repository';
 import { upsertMaterial } from '../repositories/material-repository';
@@ -40,7 +40,7 @@ export function* replaceRecords(database: Database, backup: Backup): Steps<void>
   }
   yield* scaleSteps(insertAll(backup.materials, upsertMaterial), 0, 0.1);
   yield* scaleSteps(insertAll(backup.inventory, upsertInventoryEntry), 0.1, 0.15);
-  yield* scaleSteps(insertAll(backup.formulas, insertFormulaWithoutUsages), 0.15, 0.7);
+  yield* scaleSteps(insertAll(backup.formulas, upsertFormulaWithoutUsages), 0.15, 0.7);
   yield* scaleSteps(insertAllUsages(database, backup.formulas), 0.7, 0.9);
   yield* scaleSteps(insertAll(backup.evaluations, upsertEvaluation), 0.9, 0.93);
   yield* scaleSteps(insertAll(backup.macerations, upsertMaceration), 0.93, 0.95);

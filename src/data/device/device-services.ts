@@ -1,6 +1,7 @@
 import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
-import { randomUUID } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
+import { createRandomId } from '@/shared/create-random-id';
 import type { Services } from '@/shared/services';
 import { DeviceDatePicker } from './device-date-picker';
 import { keepScreenAwake, playHaptic } from './device-feedback';
@@ -26,7 +27,7 @@ export function createDeviceServices(): Services {
     keepScreenAwake,
     DatePicker: DeviceDatePicker,
     getCurrentTime: () => new Date(),
-    createId: randomUUID,
+    createId: () => createRandomId(getRandomValues),
     locale: getDeviceLocale(),
     appVersion: Constants.expoConfig?.version ?? '',
   };

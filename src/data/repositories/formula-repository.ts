@@ -59,8 +59,8 @@ export function upsertFormula(database: Database, formula: Formula): void {
   upsertFormulaItems(database, formula);
 }
 
-/** For a bulk load, which ends with `insertAllUsages`. */
-export function insertFormulaWithoutUsages(database: Database, formula: Formula): void {
+/** For an edit that keeps every row's source, and for a bulk load, which ends with `insertAllUsages`. */
+export function upsertFormulaWithoutUsages(database: Database, formula: Formula): void {
   upsertFormulaHeader(database, formula);
   upsertFormulaItems(database, formula);
 }

@@ -1,10 +1,10 @@
 import { composeFormula } from '@/shared/formulation/compose-formula';
 import { formulaHeaderSchema, type Formula } from '@/shared/formulation/records/formula';
-import { formulaItemSchema } from '@/shared/formulation/records/formula-item';
+import { formulaItemSchema, type FormulaItem } from '@/shared/formulation/records/formula-item';
 import { parseRecord } from '@/shared/formulation/records/parse-record';
 import { SIZE_LIMITS } from '@/shared/formulation/size-limits';
 import { RefusalError } from '@/shared/refusal-error';
-import { selectFormulaCounts, upsertFormula } from '../repositories/formula-repository';
+import { selectFormulaCounts, upsertFormula, upsertFormulaWithoutUsages } from '../repositories/formula-repository';
 import { selectMaxRowsWithAccords, selectUsageDepth } from '../repositories/usage-repository';
 import { assertWithinLimit } from './assert-within-limit';
 import { createCatalog } from './load-composition';
@@ -25,27 +25,34 @@ export function writeFormula(state: WorkspaceState, formula: Formula, previous?:
         : parseRecord(formulaItemSchema, { ...item, formulaId: formula.id }),
     ),
   };
-  upsertFormula(state.database, validFormula);
-
-  const hasGrown = !previous || formula.items.length > previous.items.length;
-  // Checked before the formula is composed, since this limit is what bounds that work.
-  if (
-    hasGrown ||
-    formula.items.some((item) => 'accordFormulaId' in item && !storedItems.has(item))
-  ) {
-    assertWithinLimit('rowsWithAccords', selectMaxRowsWithAccords(state.database, formula.id));
+  if (previous && hasSameSources(validFormula, previous)) {
+    upsertFormulaWithoutUsages(state.database, validFormula);
+    return;
   }
-  const { accordDepth } = composeFormula(validFormula, createCatalog(state));
-  if (
-    accordDepth > 0 &&
-    accordDepth + selectUsageDepth(state.database, formula.id) > SIZE_LIMITS.accordDepth
-  ) {
+  upsertFormula(state.database, validFormula);
+  assertStoredRowsValid(state, validFormula);
+}
+
+/** True for most edits, which then cannot break a reference or a size limit. */
+function hasSameSources({ items }: Formula, previous: Formula): boolean {
+  const previousKeys = previous.items.map(getSourceKey);
+  return items.length === previousKeys.length && items.every((item, index) => getSourceKey(item) === previousKeys[index]);
+}
+
+function getSourceKey(item: FormulaItem): string {
+  if ('materialId' in item) return `material ${item.materialId}`;
+  return 'solvent' in item ? `solvent ${item.solvent}` : `accord ${item.accordFormulaId}`;
+}
+
+function assertStoredRowsValid(state: WorkspaceState, formula: Formula): void {
+  const { database } = state;
+  // Checked before the formula is composed, since this limit is what bounds that work.
+  assertWithinLimit('rowsWithAccords', selectMaxRowsWithAccords(database, formula.id));
+  const { accordDepth } = composeFormula(formula, createCatalog(state));
+  if (accordDepth + selectUsageDepth(database, formula.id) > SIZE_LIMITS.accordDepth) {
     throw new RefusalError(`Accords can nest at most ${SIZE_LIMITS.accordDepth} deep`);
   }
-
-  if (hasGrown) {
-    const { formulaCount, itemCount } = selectFormulaCounts(state.database);
-    assertWithinLimit('formulas', formulaCount);
-    assertWithinLimit('rowsPerWorkspace', itemCount);
-  }
+  const { formulaCount, itemCount } = selectFormulaCounts(database);
+  assertWithinLimit('formulas', formulaCount);
+  assertWithinLimit('rowsPerWorkspace', itemCount);
 }
