@@ -3,7 +3,8 @@ export type Steps<Result> = Generator<number, Result, void>;
 
 export type ReportProgress = (fraction: number) => void;
 
-const CHUNK_DURATION_MS = 100;
+/** Chunks run behind a progress bar, and each pause costs a render and a frame. */
+const CHUNK_DURATION_MS = 250;
 
 /** Lets the screen paint and handle touches. */
 export function yieldToEventLoop(): Promise<void> {

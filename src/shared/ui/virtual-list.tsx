@@ -6,6 +6,8 @@ import { ScreenScrollView } from './screen';
 
 /** In points beyond the viewport. A keystroke renders every mounted row, so few are kept. */
 const DRAW_DISTANCE = 120;
+/** The default fills the first screen two items at a time, with a layout pass for each pair. */
+const FIRST_DRAW = { initialDrawBatchSize: 5 };
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
 /** A recycled list with the screen's margins, for `<Screen isScrollable={false}>`. */
@@ -15,6 +17,7 @@ export function VirtualList<Item>(
   return (
     <FlashList
       drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_DRAW}
       renderScrollComponent={ScreenScrollView}
       contentContainerStyle={styles.content}
       // The default anchors the first visible item, which hides an item inserted above it.
