@@ -24,6 +24,12 @@ const colorLiteralBan = {
   message: 'Read colors from useColors().',
 };
 
+const looseTextBan = {
+  selector:
+    'JSXElement:not([openingElement.name.name=/Text$|Label$/]) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=Literal])',
+  message: 'Text outside a Text component is an error on a phone.',
+};
+
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', 'android', 'ios', 'screenshots', 'test-results'] },
   expoConfig,
@@ -68,7 +74,7 @@ module.exports = defineConfig([
   {
     files: ['src/**/*.tsx'],
     ignores: TEST_FILES,
-    rules: { 'no-restricted-syntax': ['error', colorLiteralBan] },
+    rules: { 'no-restricted-syntax': ['error', colorLiteralBan, looseTextBan] },
   },
   {
     files: ['src/features/**', 'src/app/**'],

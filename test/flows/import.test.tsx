@@ -127,3 +127,12 @@ test('shares the materials as CSV', async () => {
     { mimeType: 'text/csv', content: expect.stringContaining('Hedione,24851-98-7') },
   ]);
 });
+
+test('uses a near match once the user accepts it', async () => {
+  await reviewText('Hedione 40\nCinnamon leaf 2');
+  await pressControl(/^Cinnamon leaf/);
+  await pressControl(/^Cinnamon Bark Oil/, 'radio');
+  await pressControl('Save');
+  await confirmImport('Add formula');
+  expect(await screen.findByLabelText('Parts of Cinnamon Bark Oil')).toHaveDisplayValue('2.00');
+});

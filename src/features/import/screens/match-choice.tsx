@@ -34,7 +34,6 @@ export function MatchChoice({
   }
   return (
     <ListCard>
-      {' '}
       <RadioRow
         title={material.name}
         subtitle={matchedMaterial ? undefined : 'Only a similar name'}

@@ -4,6 +4,7 @@ import { importRecords, type ImportedRecords } from '@/data/actions/import-recor
 import type { ImportReviewRequest } from '@/data/requests/request';
 import { useRunTask } from '@/data/workspace/use-run-task';
 import { useWorkspace } from '@/data/workspace/workspace-context';
+import { getFormulaHref } from '@/shared/routes';
 import { Button } from '@/shared/ui/button';
 import { BackHeader } from '@/shared/ui/header';
 import { Column } from '@/shared/ui/layout';
@@ -28,7 +29,7 @@ function openImportedRecords({ formulas }: ImportedRecords): void {
   const lastFormula = formulas.at(-1);
   router.dismissTo(lastFormula ? '/' : '/materials');
   if (lastFormula && formulas.every(({ rootId }) => rootId === lastFormula.rootId)) {
-    router.push(`/formulas/${lastFormula.id}`);
+    router.push(getFormulaHref(lastFormula.id));
   }
 }
 
