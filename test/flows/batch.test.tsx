@@ -174,3 +174,10 @@ test.each([
   await renderApp(url);
   expect(screen.getByText(title)).toBeOnTheScreen();
 });
+
+test('lists past batches after the formula has been emptied', async () => {
+  const weighed = buildFormula('fig', [{ materialId: 'hedione' }]);
+  const batchRecords = [buildBatchRecord(weighed, { finishedAt: '2027-01-05T10:00:00.000Z' })];
+  await renderApp(URL, { formulas: [buildFormula('fig')], batchRecords });
+  expect(screen.getByText('Past batches')).toBeOnTheScreen();
+});

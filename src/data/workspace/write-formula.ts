@@ -4,7 +4,11 @@ import { formulaItemSchema, type FormulaItem } from '@/shared/formulation/record
 import { parseRecord } from '@/shared/formulation/records/parse-record';
 import { SIZE_LIMITS } from '@/shared/formulation/size-limits';
 import { RefusalError } from '@/shared/refusal-error';
-import { selectFormulaCounts, upsertFormula, upsertFormulaWithoutUsages } from '../repositories/formula-repository';
+import {
+  selectFormulaCounts,
+  upsertFormula,
+  upsertFormulaWithoutUsages,
+} from '../repositories/formula-repository';
 import { selectMaxRowsWithAccords, selectUsageDepth } from '../repositories/usage-repository';
 import { assertWithinLimit } from './assert-within-limit';
 import { createCatalog } from './load-composition';
@@ -36,7 +40,10 @@ export function writeFormula(state: WorkspaceState, formula: Formula, previous?:
 /** True for most edits, which then cannot break a reference or a size limit. */
 function hasSameSources({ items }: Formula, previous: Formula): boolean {
   const previousKeys = previous.items.map(getSourceKey);
-  return items.length === previousKeys.length && items.every((item, index) => getSourceKey(item) === previousKeys[index]);
+  return (
+    items.length === previousKeys.length &&
+    items.every((item, index) => getSourceKey(item) === previousKeys[index])
+  );
 }
 
 function getSourceKey(item: FormulaItem): string {

@@ -30,7 +30,13 @@ export function BatchScreen({ formulaId }: { formulaId: string }): ReactElement 
   const records = useFocusedQuery(({ database }) => selectBatchRecords(database, formulaId));
   const hasLargeText = useHasLargeText();
   if (!composition) return <NotFoundScreen subject="Formula" />;
-  if (!hasAromatics(composition)) return <NoMaterialsScreen title="Batch" />;
+  if (!hasAromatics(composition)) {
+    return (
+      <NoMaterialsScreen title="Batch">
+        <PastBatches records={records} />
+      </NoMaterialsScreen>
+    );
+  }
 
   const { formula } = composition;
   const batch = calculateBatch(composition);

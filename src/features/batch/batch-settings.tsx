@@ -15,6 +15,7 @@ import { CARRIER_OPTIONS, GRADE_OPTIONS } from '@/shared/ui/options';
 import { SegmentedControl, type Option } from '@/shared/ui/segmented-control';
 import { Text } from '@/shared/ui/text';
 import { useNumberField } from '@/shared/ui/use-autosave-field';
+import { useFormatter } from '@/shared/use-formatter';
 
 const BOTTLE_ML = { minimum: 10, maximum: 100, step: 5 };
 
@@ -99,6 +100,7 @@ function BottleSettings({ formula, onChange }: SettingsProps): ReactElement {
 }
 
 function MassSettings({ formula, onChange }: SettingsProps): ReactElement {
+  const { formatNumber } = useFormatter();
   const massField = useNumberField({
     value: formula.batchGrams,
     schema: formulaHeaderSchema.shape.batchGrams,
@@ -115,14 +117,20 @@ function MassSettings({ formula, onChange }: SettingsProps): ReactElement {
         label="Finished mass"
         hint="With the carrier"
         unit="g"
-        error={massField.error}
+        error={
+          massField.error &&
+          `${massField.error}. The amounts below are for ${formatNumber(formula.batchGrams)} g.`
+        }
         {...massField.inputProps}
       />
       <DecimalRow
         label="Strength"
         hint="By weight; 100 is pure"
         unit="%"
-        error={strengthField.error}
+        error={
+          strengthField.error &&
+          `${strengthField.error}. The amounts below are for ${formatNumber(formula.strengthPercent)}%.`
+        }
         {...strengthField.inputProps}
       />
     </ListCard>

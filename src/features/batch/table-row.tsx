@@ -23,12 +23,12 @@ export function TableRow({
       accessible
       role="group"
       aria-label={accessibilityLabel}
-      gap="md"
+      gap="sm"
       isWrapping={isStacked}
       style={styles.row}
     >
       <Row style={isStacked ? styles.fullWidth : styles.flexible}>{children}</Row>
-      <Row gap="md" isWrapping={isStacked} isFlexible={isStacked} justify="flex-end">
+      <Row gap="sm" isWrapping={isStacked} isFlexible={isStacked} justify="flex-end">
         {columns.map((column) => (
           <Column key={column.title} align="flex-end" style={{ minWidth: column.width }}>
             {renderCell(column)}

@@ -46,10 +46,11 @@ export function describeLaunchFailure({ error, isCrash }: LaunchFailure): Failur
   }
   if (error instanceof RestorePointError) {
     const reason = describeFailure(error, "Couldn't make a restore point first");
+    const advice = isDiskFullError(error) ? ' Free up some space, then retry.' : '';
     return {
       icon: RotateCcwClock,
       title: 'Update on hold',
-      message: `This version stores your work in a new form. ${reason}. Nothing has been changed.`,
+      message: `This version stores your work in a new form. ${reason}. Nothing has been changed.${advice}`,
       remedy: 'migrate',
     };
   }

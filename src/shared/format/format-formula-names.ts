@@ -14,14 +14,19 @@ export function formatTrialCaption(formula: NamedTrial): string {
   return `${formula.name} · ${formatTrialLabel(formula)}`;
 }
 
-/** “Fig”, or “Fig” (trial 2) after a family's first trial. */
-export function formatFormulaName({ name, trialNumber }: NamedTrial): string {
-  return trialNumber > 1 ? `“${name}” (trial ${trialNumber})` : `“${name}”`;
+/** “Fig”, or “Fig” (trial 2) after a family's first trial or where the name alone is ambiguous. */
+export function formatFormulaName({ name, trialNumber }: NamedTrial, isAmbiguous = false): string {
+  return trialNumber > 1 || isAmbiguous ? `“${name}” (trial ${trialNumber})` : `“${name}”`;
 }
 
 /** Names the first formulas in a sentence, and counts the rest. */
 export function formatFormulaNames(formulas: readonly NamedTrial[]): string {
-  const names = formulas.slice(0, MAX_NAMED_COUNT).map(formatFormulaName);
+  const names = formulas.slice(0, MAX_NAMED_COUNT).map((formula) =>
+    formatFormulaName(
+      formula,
+      formulas.some((other) => other !== formula && other.name === formula.name),
+    ),
+  );
   if (formulas.length > MAX_NAMED_COUNT) names.push(`${formulas.length - MAX_NAMED_COUNT} more`);
   return joinNames(names);
 }

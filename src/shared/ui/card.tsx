@@ -55,8 +55,16 @@ const styles = StyleSheet.create({
   card: { borderWidth: 1, borderRadius: RADIUS.card, overflow: 'hidden' },
   padded: { padding: SPACING.lg, gap: SPACING.md },
   divider: { height: 1 },
-  segment: { overflow: 'hidden', borderLeftWidth: 1, borderRightWidth: 1, borderBottomWidth: 1 },
+  // The padding stands in for the first segment's top border, so that recycled segments are as tall.
+  segment: {
+    overflow: 'hidden',
+    paddingTop: 1,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderBottomWidth: 1,
+  },
   firstSegment: {
+    paddingTop: 0,
     borderTopWidth: 1,
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,

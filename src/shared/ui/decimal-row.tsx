@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../theme/tokens';
 import { DecimalInput, type DecimalInputProps } from './decimal-input';
+import { estimateLongestWordWidth } from './estimate-word-width';
 import { FieldError } from './field-frame';
 import { Column, Row } from './layout';
 import { Text } from './text';
@@ -15,8 +16,8 @@ interface DecimalRowProps extends DecimalInputProps {
 export function DecimalRow({ hint, error, ...props }: DecimalRowProps): ReactElement {
   return (
     <Column gap="xs" style={styles.row}>
-      <Row gap="md">
-        <Column isFlexible>
+      <Row gap="md" justify="flex-end" isWrapping>
+        <Column isFlexible style={{ minWidth: estimateLongestWordWidth(props.label) }}>
           <Text>{props.label}</Text>
           {hint !== undefined && (
             <Text variant="caption" color="textMuted">

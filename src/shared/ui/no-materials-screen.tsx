@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Button } from './button';
 import { EmptyState } from './empty-state';
 import { goBack } from './go-back';
@@ -6,7 +6,13 @@ import { BackHeader } from './header';
 import { Screen } from './screen';
 
 /** Blocks a screen whose formula has no material with a positive amount. */
-export function NoMaterialsScreen({ title }: { title: string }): ReactElement {
+export function NoMaterialsScreen({
+  title,
+  children,
+}: {
+  title: string;
+  children?: ReactNode;
+}): ReactElement {
   return (
     <Screen header={<BackHeader title={title} />}>
       <EmptyState
@@ -15,6 +21,7 @@ export function NoMaterialsScreen({ title }: { title: string }): ReactElement {
       >
         <Button label="Back to the formula" onPress={goBack} />
       </EmptyState>
+      {children}
     </Screen>
   );
 }

@@ -85,7 +85,8 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    padding: SPACING.xs,
+    paddingVertical: SPACING.xs,
+    paddingHorizontal: 2,
     borderRadius: RADIUS.control - INSET,
   },
 });

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { createContext, useContext, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '@/shared/theme/tokens';
+import { estimateLongestWordWidth } from '@/shared/ui/estimate-word-width';
 import { Tag } from '@/shared/ui/tag';
 import { Text } from '@/shared/ui/text';
 import { Touchable } from '@/shared/ui/touchable';
@@ -28,11 +29,12 @@ export function RowLabel({
 }: RowLabelProps): ReactElement {
   const { formatNumber } = useFormatter();
   const { fontScale } = useWindowDimensions();
+  const minWidth = Math.max(MIN_WIDTH * fontScale, estimateLongestWordWidth(name));
   return (
     <Touchable
       accessibilityHint="Opens the row's options"
       onPress={() => router.push({ pathname: '/sheets/row', params: { formulaId, itemId } })}
-      style={[styles.label, { minWidth: MIN_WIDTH * fontScale }]}
+      style={[styles.label, { minWidth }]}
     >
       <View style={styles.title}>
         <Text variant="bodyMedium" style={styles.name}>

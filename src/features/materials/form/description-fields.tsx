@@ -32,7 +32,7 @@ export function DescriptionFields({ form }: { form: MaterialForm }): ReactElemen
             control={control}
             name="aliases"
             label="Other names"
-            hint="One per line. Search and import recognise them."
+            hint="One per line. Search and import recognize them."
             autoCorrect={false}
             multiline
           />
