@@ -22,7 +22,8 @@ export default defineConfig({
     viewport: { width: Number(process.env.VIEWPORT_WIDTH ?? 390), height: 844 },
     locale: 'en-GB',
     actionTimeout: 30_000,
-    launchOptions: { executablePath: findChromium() },
+    // Hinting would space letters unevenly, as no phone does.
+    launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
   },
   webServer: previewUrl
     ? undefined
