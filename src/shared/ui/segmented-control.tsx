@@ -85,8 +85,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingVertical: SPACING.xs,
-    paddingHorizontal: 2,
+    padding: SPACING.xs,
     borderRadius: RADIUS.control - INSET,
   },
 });

@@ -77,6 +77,12 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xs,
   },
   // Wraps, so that the field's error takes a line of its own.
-  amount: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start' },
+  amount: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+  },
   disclosure: { alignItems: 'flex-start', paddingHorizontal: SPACING.lg, marginTop: -SPACING.sm },
 });
