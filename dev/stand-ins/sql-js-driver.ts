@@ -75,25 +75,17 @@ function createConnection(getHandle: () => SqlJsDatabase): Database {
     return getHandle();
   }
 
-  function getAll<Row>(sql: string, parameters: SqlValue[] = []): Row[] {
-    const statement = requireHandle().prepare(sql, parameters);
-    try {
-      const rows: Row[] = [];
-      while (statement.step()) rows.push(statement.getAsObject() as Row);
-      return rows;
-    } finally {
-      statement.free();
-    }
-  }
-
   /** Reuses prepared statements, as the device's driver does. */
-  function run(sql: string, parameters?: SqlValue[]): void {
+  function getAll<Row>(sql: string, parameters: SqlValue[] = []): Row[] {
     const handle = requireHandle();
     const statementsBySql = statementsByHandle.get(handle) ?? new Map<string, Statement>();
     const statement = statementsBySql.get(sql) ?? handle.prepare(sql);
     statementsByHandle.set(handle, statementsBySql.set(sql, statement));
     try {
-      statement.run(parameters);
+      statement.bind(parameters);
+      const rows: Row[] = [];
+      while (statement.step()) rows.push(statement.getAsObject() as Row);
+      return rows;
     } finally {
       statement.reset();
     }
@@ -101,7 +93,7 @@ function createConnection(getHandle: () => SqlJsDatabase): Database {
 
   return {
     execute: (sql) => void requireHandle().exec(sql),
-    run,
+    run: (sql, parameters) => void getAll(sql, parameters),
     getAll,
     getFirst: <Row>(sql: string, parameters?: SqlValue[]) => getAll<Row>(sql, parameters)[0],
     getAllAsync: async (sql) => getAll(sql),

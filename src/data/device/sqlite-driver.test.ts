@@ -28,12 +28,11 @@ jest.mock('expo-file-system', () => {
 });
 
 function createConnection(fileName: string) {
-  const statement = { executeSync: jest.fn() };
+  const statement = { executeSync: jest.fn(() => ({ getAllSync: () => [] })) };
   return {
     fileName,
     statement,
     prepareSync: jest.fn(() => statement),
-    getFirstSync: jest.fn(() => null),
     closeAsync: jest.fn(async () => undefined),
   };
 }
@@ -70,6 +69,15 @@ test('prepares a repeated write once', () => {
   const [{ prepareSync, statement }] = listConnections();
   expect(prepareSync).toHaveBeenCalledTimes(1);
   expect(statement.executeSync.mock.calls).toEqual([[['iris']], [['fig']]]);
+});
+
+test('prepares a repeated query once', () => {
+  const database = sqliteDriver.open('a.db');
+
+  database.getFirst('SELECT name FROM formulas WHERE id = ?', ['iris']);
+  database.getAll('SELECT name FROM formulas WHERE id = ?', ['fig']);
+
+  expect(listConnections()[0].prepareSync).toHaveBeenCalledTimes(1);
 });
 
 test('copies from the source to the destination', async () => {

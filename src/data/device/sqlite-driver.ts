@@ -18,18 +18,25 @@ function openConnection(fileName: string): SQLiteDatabase {
 }
 
 function adaptConnection(connection: SQLiteDatabase): Database {
-  // An import runs each write thousands of times. Closing the connection finalizes the statements.
+  // Imports and lists repeat a few statements many times. Closing the connection finalizes them.
   const statementsBySql = new Map<string, SQLiteStatement>();
+
+  function getStatement(sql: string): SQLiteStatement {
+    const statement = statementsBySql.get(sql) ?? connection.prepareSync(sql);
+    statementsBySql.set(sql, statement);
+    return statement;
+  }
+
+  function getAll<Row>(sql: string, parameters: SqlValue[] = []): Row[] {
+    return getStatement(sql).executeSync<Row>(parameters).getAllSync();
+  }
+
   return {
     execute: (sql) => connection.execSync(sql),
-    run(sql, parameters = []) {
-      const statement = statementsBySql.get(sql) ?? connection.prepareSync(sql);
-      statementsBySql.set(sql, statement);
-      statement.executeSync(parameters);
-    },
-    getAll: (sql, parameters = []) => connection.getAllSync(sql, parameters),
-    getFirst: <Row>(sql: string, parameters: SqlValue[] = []) =>
-      connection.getFirstSync<Row>(sql, parameters) ?? undefined,
+    run: (sql, parameters = []) => void getStatement(sql).executeSync(parameters),
+    getAll,
+    // Not `getFirstSync`, which leaves the statement, and so its read transaction, open.
+    getFirst: <Row>(sql: string, parameters?: SqlValue[]) => getAll<Row>(sql, parameters)[0],
     getAllAsync: (sql) => connection.getAllAsync(sql),
     close: () => connection.closeSync(),
   };
