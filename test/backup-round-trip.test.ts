@@ -11,7 +11,7 @@ import { buildEvaluation, buildFormula, buildInventoryEntry, buildMaterial } fro
 import { createTestWorkspace } from './create-test-workspace';
 
 const RUN_OPTIONS = { seed: 11, numRuns: 25 };
-const MATERIAL_IDS = ['orris', '__proto__', `it's "ω"`];
+const MATERIAL_IDS = ['orris', '__proto__', `it's "ω" {"parts":`];
 
 const generateNumber = (min: number, max: number) => fc.double({ min, max, noNaN: true });
 const generateText = fc.string({

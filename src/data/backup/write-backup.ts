@@ -2,12 +2,13 @@ import type { Database } from '@/shared/database-driver';
 import { sumBy } from '@/shared/formulation/arithmetic';
 import { selectFormulaHeaders } from '../repositories/formula-repository';
 import { selectSettings } from '../repositories/settings-repository';
+import { BACKUP_ITEMS_QUERY } from '../repositories/stored-items';
 import { BACKUP_SCHEMA_VERSION } from './backup';
 
 /** Each query selects `json`: one or more records, already in their backup form. */
 const SECTION_QUERIES = {
   materials: 'SELECT record AS json FROM materials ORDER BY id',
-  items: `SELECT trim(items, '[]') AS json FROM formula_items WHERE items <> '[]' ORDER BY formula_id`,
+  items: BACKUP_ITEMS_QUERY,
   evaluations: 'SELECT record AS json FROM evaluations ORDER BY formula_id',
   macerations: 'SELECT record AS json FROM macerations ORDER BY formula_id',
   inventory: 'SELECT record AS json FROM inventory ORDER BY material_id',

@@ -1,7 +1,7 @@
 import type { Database } from '@/shared/database-driver';
 import { foldText } from '@/shared/format/fold-text';
 import type { Formula, FormulaHeader } from '@/shared/formulation/records/formula';
-import type { FormulaItem } from '@/shared/formulation/records/formula-item';
+import { parseItems, serializeItems } from './stored-items';
 import { replaceUsages } from './usage-repository';
 
 /** Enough of a formula to name it in a list. */
@@ -21,7 +21,7 @@ export function selectFormula(database: Database, formulaId: string): Formula | 
     [formulaId],
   );
   if (!row) return undefined;
-  return { ...row, isAccord: row.isAccord === 1, items: JSON.parse(row.items) as FormulaItem[] };
+  return { ...row, isAccord: row.isAccord === 1, items: parseItems(row.items, formulaId) };
 }
 
 export function selectFormulaHeaders(database: Database): FormulaHeader[] {
@@ -103,6 +103,6 @@ function upsertFormulaHeader(database: Database, formula: Formula): void {
 function upsertFormulaItems(database: Database, formula: Formula): void {
   database.run('REPLACE INTO formula_items VALUES (?, ?)', [
     formula.id,
-    JSON.stringify(formula.items),
+    serializeItems(formula.items),
   ]);
 }

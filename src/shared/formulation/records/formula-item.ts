@@ -21,6 +21,8 @@ export type FormulaItem = ItemFields & ItemSource;
 /** Parts are stored to millionths. Grams per part would overflow for a far smaller total. */
 const MIN_POSITIVE_PARTS = 0.000001;
 
+export const NEAT_DILUTION = { dilutionPercent: 100, diluent: 'Alcohol96' } as const;
+
 export const partsSchema = createRangeSchema(0, SIZE_LIMITS.partsPerRow);
 
 export const formulaItemSchema = z
@@ -29,8 +31,8 @@ export const formulaItemSchema = z
     formulaId: idSchema,
     parts: partsSchema,
     locked: z.boolean(),
-    dilutionPercent: dilutionPercentSchema.default(100),
-    diluent: z.enum(SOLVENTS).default('Alcohol96'),
+    dilutionPercent: dilutionPercentSchema.default(NEAT_DILUTION.dilutionPercent),
+    diluent: z.enum(SOLVENTS).default(NEAT_DILUTION.diluent),
     materialId: idSchema.nullish(),
     tier: z.enum(TIERS).nullish(),
     accordFormulaId: idSchema.nullish(),
@@ -67,8 +69,7 @@ export function createItem(id: string, formulaId: string, source: ItemSource): F
     formulaId,
     parts: 1,
     locked: false,
-    dilutionPercent: 100,
-    diluent: 'Alcohol96',
+    ...NEAT_DILUTION,
     ...source,
   };
 }

@@ -1,3 +1,4 @@
+import { NEAT_DILUTION } from '@/shared/formulation/records/formula-item';
 import { MATERIAL_NAME_MAX_LENGTH } from '@/shared/formulation/records/material';
 import { SIZE_LIMITS } from '@/shared/formulation/size-limits';
 import type { DraftFormula, DraftRow } from '../draft';
@@ -5,7 +6,7 @@ import { hasLetters } from '../extract-dilution';
 import type { DecimalSeparator } from '../parse-number';
 import type { RawFormula, RawRow } from '../raw-import';
 import { matchesTotal, resolveAmounts, sumAmounts, type Amount } from './resolve-amounts';
-import { NEAT, resolveDilution } from './resolve-dilution';
+import { resolveDilution } from './resolve-dilution';
 import { classifyPercents, type PercentMeaning } from './classify-percents';
 import { findSolvent } from '../solvents';
 import { UNITS } from '../units';
@@ -33,7 +34,7 @@ function resolveRow(row: RawRow, amount: Amount | undefined, meaning: PercentMea
   if (solvent) {
     // The percentage of "Alcohol 96%" is its grade.
     const fault = unreadReason ?? row.fault;
-    return { key, sourceText, name, mayBeTitle, parts, unit, solvent, fault, ...NEAT };
+    return { key, sourceText, name, mayBeTitle, parts, unit, solvent, fault, ...NEAT_DILUTION };
   }
 
   const percentText = meaning === 'share' ? undefined : row.percentText;
