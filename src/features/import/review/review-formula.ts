@@ -11,12 +11,31 @@ import type { ImportedRow, Problem, ReviewFormula, ReviewRow } from './review';
 export const NUMBERED_VERSION_PATTERN =
   /^(?:v|ver|version|trial|mod|essai|test|t|#)?\.? ?([1-9]\d{0,5})$/i;
 
+/** A bracketed number of at most two digits ends the name: "Calone (10)". */
+const BRACKETED_NUMBER_PATTERN = / ?[([]\d{1,2}(?:[.,]\d+)?[)\]]$/;
+/** A number starts the name, or a usual dilution ends it. The 50 of "Galaxolide 50" is a trade name's. */
+const EDGE_NUMBER_PATTERN = /^[\d.,]+ | (?:0[.,]\d+|1|2|5|10|20|25)$/;
+
+/** Returns why a name that matches no material may not be a new material's. */
+function findNewNameFault(
+  { name, mayBeTitle, dilutionPercent }: DraftRow,
+  { matchMaterial }: ReviewContext,
+): string | undefined {
+  if (mayBeTitle) return 'could be the title or a row';
+  if (dilutionPercent < 100) return undefined;
+  const hasStrayNumber =
+    BRACKETED_NUMBER_PATTERN.test(name) ||
+    (EDGE_NUMBER_PATTERN.test(name) &&
+      matchMaterial(name.replace(EDGE_NUMBER_PATTERN, '')).material);
+  return hasStrayNumber ? 'has a number that could be its dilution' : undefined;
+}
+
 function reviewRow(draftRow: DraftRow, context: ReviewContext): ReviewRow {
   const edit = context.decisions.rowEdits.get(draftRow.key);
   const row = edit ? { ...draftRow, ...edit } : draftRow;
   const match = resolveMatch(context, row.name, row.casNumber);
-  const isTitleUnclear = row.mayBeTitle && !match.material && !row.solvent;
-  const fault = row.fault ?? (isTitleUnclear ? 'could be the title or a row' : undefined);
+  const isNewMaterial = !match.material && !row.solvent;
+  const fault = row.fault ?? (isNewMaterial ? findNewNameFault(row, context) : undefined);
   // Listing the fields is several times faster than spreading `row`, over thousands of rows.
   return {
     key: row.key,
