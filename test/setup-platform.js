@@ -5,6 +5,12 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 
+// Reanimated's mock, which expo-router's test library installs, lacks this hook.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
+
 // The test renderer has no layout, so lists are given a viewport of 100 rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const measureViewport = () => ({ x: 0, y: 0, width: 390, height: 5000 });

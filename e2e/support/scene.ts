@@ -14,7 +14,7 @@ export interface Scene {
 }
 
 const SCENE_DIRECTORY = join(__dirname, '../scenes');
-const ANIMATION_TIMEOUT_MS = 400;
+export const ANIMATION_TIMEOUT_MS = 400;
 
 /** Returns the `scenes` export of every file in `e2e/scenes`. */
 export function loadScenes(): Scene[] {

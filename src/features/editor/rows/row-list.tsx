@@ -11,6 +11,8 @@ import { ComponentRow } from './component-row';
 import { FormulaRow } from './formula-row';
 import { createListEntries, type ListEntry } from './list-entries';
 import { RowSummary } from './row-summary';
+import { ListChangeContext, SlidingCell } from './sliding-cell';
+import { useListChange } from './use-list-change';
 import { useRowFocus } from './use-row-focus';
 
 interface RowListProps {
@@ -23,6 +25,10 @@ export function RowList({ composition, header, footer }: RowListProps): ReactEle
   const [listRef, rowFocus] = useRowFocus();
   const [openItemIds, setOpenItemIds] = useState<string[]>([]);
   const entries = createListEntries(composition, openItemIds);
+  const listChange = useListChange(
+    composition.formula.id,
+    entries.map(({ key }) => key),
+  );
 
   function toggleAccord(itemId: string): void {
     setOpenItemIds((ids) =>
@@ -61,25 +67,28 @@ export function RowList({ composition, header, footer }: RowListProps): ReactEle
   }
 
   return (
-    <VirtualList
-      ref={listRef}
-      data={entries}
-      keyExtractor={(entry) => entry.key}
-      getItemType={(entry) => entry.type}
-      renderItem={renderEntry}
-      keyboardDismissMode="interactive"
-      ListFooterComponent={
-        <>
-          {composition.rows.length === 0 && (
-            <EmptyState
-              title="No materials yet"
-              message="Add several at once, then type their parts one after another."
-            />
-          )}
-          {footer}
-        </>
-      }
-    />
+    <ListChangeContext value={listChange}>
+      <VirtualList
+        ref={listRef}
+        data={entries}
+        keyExtractor={(entry) => entry.key}
+        getItemType={(entry) => entry.type}
+        renderItem={renderEntry}
+        CellRendererComponent={SlidingCell}
+        keyboardDismissMode="interactive"
+        ListFooterComponent={
+          <>
+            {composition.rows.length === 0 && (
+              <EmptyState
+                title="No materials yet"
+                message="Add several at once, then type their parts one after another."
+              />
+            )}
+            {footer}
+          </>
+        }
+      />
+    </ListChangeContext>
   );
 }
 
