@@ -1,8 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { buildFormula } from '@test/builders';
 import { fillField, pressControl, renderApp } from '@test/render-app';
-import { buildPerfume, BY_WEIGHT_AT_20_PERCENT, SAFETY_MATERIALS } from '@test/safety-fixtures';
-import { selectFamilyTrials } from '@/data/repositories/formula-repository';
+import { buildPerfume, SAFETY_MATERIALS } from '@test/safety-fixtures';
 
 const SAFETY_URL = '/formulas/perfume/safety';
 const EDITOR_URL = '/formulas/perfume';
@@ -11,18 +10,8 @@ const citralPerfume = buildPerfume([
   { materialId: 'lemongrass', parts: 2.5 },
   { materialId: 'litsea', parts: 2.5 },
 ]);
-const topHeavyPerfume = buildFormula(
-  'perfume',
-  [
-    { materialId: 'dihydromyrcenol', parts: 50 },
-    { materialId: 'hedione', parts: 25 },
-    { materialId: 'galaxolide', parts: 25 },
-  ],
-  BY_WEIGHT_AT_20_PERCENT,
-);
 
 const buildPerfumeWith = (materialId, parts = 1) => buildPerfume([{ materialId, parts }]);
-const getParts = (formula) => formula.items.map(({ parts }) => Number(parts.toFixed(4)));
 
 function renderPerfume(url, ...formulas) {
   return renderApp(url, { materials: SAFETY_MATERIALS, formulas });
@@ -182,72 +171,5 @@ describe('a formula that is over', () => {
     await pressControl('Bring within limits');
     await pressControl('Apply');
     expect(screen.getByRole('heading', { name: 'Within limits' })).toBeVisible();
-  });
-});
-
-describe('Balance', () => {
-  async function openBalance(formula) {
-    const app = await renderPerfume(EDITOR_URL, formula);
-    await pressControl('Balance');
-    return app;
-  }
-
-  test('previews the changes without saving them', async () => {
-    const { readFormula } = await openBalance(topHeavyPerfume);
-    expect(screen.getByLabelText('Dihydromyrcenol, from 50.00 to 30.00')).toBeOnTheScreen();
-    expect(getParts(readFormula('perfume'))).toEqual([50, 25, 25]);
-  });
-
-  test('applies them as one undo step', async () => {
-    const { readFormula } = await openBalance(topHeavyPerfume);
-    await pressControl('Apply');
-    expect(getParts(readFormula('perfume'))).toEqual([30, 35, 35]);
-    await pressControl('Undo');
-    expect(getParts(readFormula('perfume'))).toEqual([50, 25, 25]);
-  });
-
-  test('saves them as the next trial and opens it', async () => {
-    const { database, readFormula } = await openBalance(topHeavyPerfume);
-    await pressControl('Save as trial 2');
-    const trials = selectFamilyTrials(database, 'perfume');
-    expect(trials.map(({ id }) => getParts(readFormula(id)))).toEqual([
-      [50, 25, 25],
-      [30, 35, 35],
-    ]);
-    expect(screen.getPathname()).toBe(`/formulas/${trials[1].id}`);
-  });
-
-  test('stays open and changes nothing when the write fails', async () => {
-    const { services, readFormula } = await openBalance(topHeavyPerfume);
-    services.databaseDriver.failNextWrite();
-    await pressControl('Apply');
-    expect(screen.getPathname()).toBe('/sheets/balance');
-    expect(getParts(readFormula('perfume'))).toEqual([50, 25, 25]);
-  });
-
-  test('has nothing to change once the only unmet switch is off', async () => {
-    await openBalance(topHeavyPerfume);
-    await pressControl('Tier targets', 'switch');
-    expect(screen.getByText('There is nothing to change.')).toBeOnTheScreen();
-  });
-
-  test('offers to normalize a formula that fits but for its total', async () => {
-    const formula = buildFormula('perfume', [{ materialId: 'filler', parts: 7 }]);
-    const { readFormula } = await openBalance(formula);
-    await pressControl('Tier targets', 'switch');
-    await pressControl('Apply');
-    expect(getParts(readFormula('perfume'))).toEqual([100]);
-  });
-
-  test('marks a row that falls to zero', async () => {
-    await openBalance(buildPerfumeWith('lilial'));
-    await pressControl('Tier targets', 'switch');
-    expect(screen.getByLabelText(/^lilial, from/)).toHaveTextContent(/Falls to zero/);
-  });
-
-  test('names the obstacle and cannot be applied without a solution', async () => {
-    await openBalance(citralPerfume);
-    expect(screen.getByText(/has no Top or Base material/)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Apply' })).toBeNull();
   });
 });

@@ -1,13 +1,15 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Composition } from '@/shared/formulation/composition';
 import { useHasLargeText } from '@/shared/theme/use-has-large-text';
 import { Banner } from '@/shared/ui/banner';
 import { ListCard } from '@/shared/ui/card';
+import { Icon } from '@/shared/ui/icon';
 import { Column, Row } from '@/shared/ui/layout';
-import { listRowStyles } from '@/shared/ui/list-row';
+import { ListRow, listRowStyles } from '@/shared/ui/list-row';
 import { Section } from '@/shared/ui/section';
 import { Tag } from '@/shared/ui/tag';
 import { Text } from '@/shared/ui/text';
@@ -16,6 +18,7 @@ import type { BalancePreview, PartsChange } from './preview-balance';
 
 /** A longer name takes the row's full width. */
 const MAX_INLINE_NAME_LENGTH = 32;
+const LISTED_CHANGE_COUNT = 12;
 
 interface BalanceResultProps {
   composition: Composition;
@@ -39,12 +42,34 @@ export function BalanceResult({ composition, preview }: BalanceResultProps): Rea
   }
   return (
     <Section title="What changes" detail={`Parts of ${total}`}>
-      <ListCard>
-        {preview.changes.map((change) => (
-          <ChangeRow key={change.row.item.id} change={change} />
-        ))}
-      </ListCard>
+      <ChangeList changes={preview.changes} />
     </Section>
+  );
+}
+
+/** Lists every row that falls to zero and the largest changes, and the others on request. */
+function ChangeList({ changes }: { changes: PartsChange[] }): ReactElement {
+  const { formatCount } = useFormatter();
+  const [areAllListed, setAreAllListed] = useState(false);
+  const listedChanges = changes.filter(
+    ({ balancedParts }, index) =>
+      areAllListed || index < LISTED_CHANGE_COUNT || balancedParts === 0,
+  );
+  const hiddenCount = changes.length - listedChanges.length;
+  return (
+    <ListCard>
+      {listedChanges.map((change) => (
+        <ChangeRow key={change.row.item.id} change={change} />
+      ))}
+      {hiddenCount > 0 && (
+        <ListRow
+          title={`Show ${formatCount(hiddenCount, 'smaller change')}`}
+          color="textMuted"
+          trailing={<Icon icon={ChevronDown} color="textMuted" size={16} />}
+          onPress={() => setAreAllListed(true)}
+        />
+      )}
+    </ListCard>
   );
 }
 
