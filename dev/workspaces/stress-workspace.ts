@@ -1,3 +1,4 @@
+import { buildBatchRecord } from './build-batch-record';
 import { generateWorkspace } from './generate-workspace';
 import { buildFormula, buildMaterial } from './record-builders';
 import type { WorkspaceRecords } from './workspace-records';
@@ -21,6 +22,11 @@ const FAMILY_WITH_EMPTY_TRIAL = [
     },
   ),
 ];
+
+const BATCH_OF_EMPTIED_TRIAL = buildBatchRecord(
+  buildFormula('empty-first', [{ materialId: 'petitgrain' }], { name: 'Neroli sketch' }),
+  { finishedAt: '2027-01-06T09:00:00.000Z' },
+);
 
 /** Layout extremes: `long-<n>` are 30 trials with a 60-character name, 150 rows and long materials. */
 export function createStressWorkspace(): WorkspaceRecords {
@@ -51,5 +57,6 @@ export function createStressWorkspace(): WorkspaceRecords {
   return {
     materials: [...materials, longMaterial],
     formulas: [...trials, ...FAMILY_WITH_EMPTY_TRIAL],
+    batchRecords: [BATCH_OF_EMPTIED_TRIAL],
   };
 }

@@ -37,4 +37,5 @@ export const scenes: Scene[] = [
   { name: 'batch-weighing-in-progress', url: getBatchUrl('iris') },
   { name: 'batch-long', url: getBatchUrl('long-30', 'stress') },
   { name: 'batch-no-materials', url: getBatchUrl('blank') },
+  { name: 'batch-emptied', url: getBatchUrl('empty-first', 'stress') },
 ];

@@ -49,4 +49,12 @@ export const scenes: Scene[] = [
     url: '/',
     prepare: (page) => page.getByRole('button', { name: 'New formula' }).click(),
   },
+  {
+    name: 'formulas-new-discard',
+    url: '/sheets/new-formula',
+    prepare: async (page) => {
+      await page.getByLabel('Name').fill('Salt Iris');
+      await page.getByRole('button', { name: 'Close' }).click();
+    },
+  },
 ];

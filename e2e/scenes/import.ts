@@ -45,6 +45,12 @@ const reviewMaterials = (page: Page) => chooseFile(page, 'Organ.csv', MATERIAL_L
 
 export const scenes: Scene[] = [
   { name: 'import-start', url: '/import' },
+  createScene('reading-file', async (page) => {
+    await page.evaluate(() => {
+      File.prototype.arrayBuffer = () => new Promise(() => undefined);
+    });
+    await chooseFile(page, 'Organ.csv', MATERIAL_LIST);
+  }),
   createScene('workbook', (page) => chooseFile(page, 'Formulas.xlsx', 'PK\x03\x04')),
   createScene('refused', (page) => reviewText(page, 'Has anyone tried the new iris base?')),
   createScene('review', reviewPost),

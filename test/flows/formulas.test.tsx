@@ -1,4 +1,5 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { buildFormula } from '@test/builders';
 import { fillField, launchApp, pressControl, renderApp } from '@test/render-app';
 
@@ -36,6 +37,14 @@ describe('new formula', () => {
     screen.unmount();
     await launchApp(services, '/sheets/new-formula');
     expect(screen.getByRole('radio', { name: /By weight/ })).toBeChecked();
+  });
+
+  test('asks before discarding a typed name', async () => {
+    await renderApp('/');
+    await pressControl('New formula');
+    fillField('Name', 'Fig');
+    act(() => router.back());
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   test('asks for a name', async () => {

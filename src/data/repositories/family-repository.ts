@@ -28,6 +28,11 @@ export function selectFamilies(
   );
 }
 
+export function selectFamilyCount(database: Database): number {
+  const sql = 'SELECT count(DISTINCT root_id) AS familyCount FROM formulas';
+  return database.getFirst<{ familyCount: number }>(sql)?.familyCount ?? 0;
+}
+
 export function selectChildTrialIds(database: Database, formulaId: string): string[] {
   return database
     .getAll<{ id: string }>('SELECT id FROM formulas WHERE parent_id = ?', [formulaId])

@@ -1,7 +1,7 @@
 import { buildFormula } from '@test/builders';
 import { createTestWorkspace } from '@test/create-test-workspace';
 import { upsertFormula } from './formula-repository';
-import { selectAccordUsages, selectMaterialUsageCount } from './usage-repository';
+import { selectAccordUsages, selectMaterialUsageCounts } from './usage-repository';
 
 async function createDatabase() {
   const { store } = await createTestWorkspace({
@@ -18,7 +18,7 @@ test("removing a material's row removes that formula's usage only", async () => 
 
   upsertFormula(database, buildFormula('iris', [{ solvent: 'DPG' }]));
 
-  expect(selectMaterialUsageCount(database, 'hedione')).toBe(1);
+  expect(selectMaterialUsageCounts(database, 'hedione').trialCount).toBe(1);
 });
 
 test("removing an accord's row removes its usage", async () => {
@@ -34,5 +34,20 @@ test('deleting a formula removes its material usages', async () => {
 
   database.run("DELETE FROM formulas WHERE id = 'iris'");
 
-  expect(selectMaterialUsageCount(database, 'hedione')).toBe(1);
+  expect(selectMaterialUsageCounts(database, 'hedione').trialCount).toBe(1);
+});
+
+test("counts a family's trials as one formula", async () => {
+  const rows = [{ materialId: 'hedione' }];
+  const { store } = await createTestWorkspace({
+    formulas: [
+      buildFormula('iris', rows),
+      buildFormula('iris-2', rows, { rootId: 'iris', parentId: 'iris', trialNumber: 2 }),
+    ],
+  });
+
+  expect(selectMaterialUsageCounts(store.getState().database, 'hedione')).toEqual({
+    familyCount: 1,
+    trialCount: 2,
+  });
 });

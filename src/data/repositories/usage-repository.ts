@@ -3,7 +3,7 @@ import type { Formula } from '@/shared/formulation/records/formula';
 import { SIZE_LIMITS } from '@/shared/formulation/size-limits';
 import type { Steps } from '../workspace/steps';
 
-type FormulaUsage = Pick<Formula, 'id' | 'name' | 'trialNumber'>;
+type FormulaUsage = Pick<Formula, 'id' | 'rootId' | 'name' | 'trialNumber'>;
 
 /** Returns the formulas that have a row of the material. A negative `limit` returns all. */
 export function selectMaterialUsages(
@@ -12,16 +12,30 @@ export function selectMaterialUsages(
   limit = -1,
 ): FormulaUsage[] {
   return database.getAll(
-    `SELECT id, name, trial_number AS trialNumber FROM material_usages
+    `SELECT id, root_id AS rootId, name, trial_number AS trialNumber FROM material_usages
      JOIN formulas ON id = formula_id WHERE material_id = ? ORDER BY search_name, trial_number LIMIT ?`,
     [materialId, limit],
   );
 }
 
+interface UsageCounts {
+  familyCount: number;
+  trialCount: number;
+}
+
+export function selectMaterialUsageCounts(database: Database, materialId: string): UsageCounts {
+  const counts = database.getFirst<UsageCounts>(
+    `SELECT count(DISTINCT root_id) AS familyCount, count(*) AS trialCount FROM material_usages
+     JOIN formulas ON id = formula_id WHERE material_id = ?`,
+    [materialId],
+  );
+  return counts ?? { familyCount: 0, trialCount: 0 };
+}
+
 /** Returns the formulas that have a row of the accord. */
 export function selectAccordUsages(database: Database, accordId: string): FormulaUsage[] {
   return database.getAll(
-    `SELECT id, name, trial_number AS trialNumber FROM accord_usages
+    `SELECT id, root_id AS rootId, name, trial_number AS trialNumber FROM accord_usages
      JOIN formulas ON id = formula_id WHERE accord_id = ? ORDER BY search_name, trial_number`,
     [accordId],
   );
@@ -107,9 +121,4 @@ function insertAccordUsages(database: Database, { id, items }: Formula): void {
 
 function listMaterialIds({ items }: Formula): string[] {
   return items.filter((item) => 'materialId' in item).map((item) => item.materialId);
-}
-
-export function selectMaterialUsageCount(database: Database, materialId: string): number {
-  const sql = 'SELECT count(*) AS usageCount FROM material_usages WHERE material_id = ?';
-  return database.getFirst<{ usageCount: number }>(sql, [materialId])?.usageCount ?? 0;
 }

@@ -7,6 +7,7 @@ import {
 import { DATABASE_FILE_NAME } from '../database/open-database';
 import { RestorePointError } from '../database/storage-errors';
 import { selectBackupStatus } from '../repositories/backup-status-repository';
+import { selectFamilyCount } from '../repositories/family-repository';
 import { selectRecordCount } from '../repositories/record-count-repository';
 import type { Workspace } from '../workspace/workspace';
 import {
@@ -42,7 +43,7 @@ export async function takeRestorePoint(
         reason,
         createdAt: now.getTime(),
         changedAt: selectBackupStatus(copy).changedAt ?? 0,
-        formulaCount: selectRecordCount(copy, 'formulas'),
+        formulaCount: selectFamilyCount(copy),
         materialCount: selectRecordCount(copy, 'materials'),
       });
     } finally {

@@ -5,7 +5,7 @@ import type { Formula } from '@/shared/formulation/records/formula';
 import { ListCard } from '@/shared/ui/card';
 import { Dialog } from '@/shared/ui/dialog';
 import { PARTS_BASIS_OPTIONS } from '@/shared/ui/options';
-import { RadioRow } from '@/shared/ui/radio-row';
+import { RadioList } from '@/shared/ui/radio-list';
 import { SwitchRow } from '@/shared/ui/switch-row';
 
 interface BasisDialogProps {
@@ -32,20 +32,14 @@ export function BasisDialog({ formula, onClose }: BasisDialogProps): ReactElemen
           />
         </ListCard>
       )}
-      <ListCard>
-        {PARTS_BASIS_OPTIONS.map(({ value, label, detail }) => (
-          <RadioRow
-            key={value}
-            title={label}
-            subtitle={detail}
-            isSelected={value === formula.partsBasis}
-            onPress={() => {
-              onClose();
-              runAction(changePartsBasis, formula.id, { partsBasis: value, keepsBlend });
-            }}
-          />
-        ))}
-      </ListCard>
+      <RadioList
+        options={PARTS_BASIS_OPTIONS}
+        value={formula.partsBasis}
+        onChange={(partsBasis) => {
+          onClose();
+          runAction(changePartsBasis, formula.id, { partsBasis, keepsBlend });
+        }}
+      />
     </Dialog>
   );
 }

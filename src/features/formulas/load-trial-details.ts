@@ -5,6 +5,7 @@ import { loadComposition } from '@/data/workspace/load-composition';
 import type { WorkspaceState } from '@/data/workspace/workspace';
 import { findOverCeilingMaterials } from '@/shared/formulation/ceilings';
 import type { Composition } from '@/shared/formulation/composition';
+import { countFamilies } from '@/shared/formulation/count-families';
 import type { Maceration } from '@/shared/formulation/records/maceration';
 
 export interface TrialDetails {
@@ -28,7 +29,7 @@ export function loadTrialDetails(
     overCeilingCount: composition.formula.isAccord
       ? 0
       : findOverCeilingMaterials(composition).length,
-    accordUsageCount: selectAccordUsages(state.database, formulaId).length,
+    accordUsageCount: countFamilies(selectAccordUsages(state.database, formulaId)),
     isBeingWeighed: selectWeighingInProgress(state.database, formulaId) !== undefined,
   };
 }

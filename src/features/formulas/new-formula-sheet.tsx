@@ -9,12 +9,12 @@ import { getMaterialSource } from '@/shared/formulation/material-source';
 import { FORMULA_NAME_MAX_LENGTH, formulaHeaderSchema } from '@/shared/formulation/records/formula';
 import { getFormulaHref } from '@/shared/routes';
 import { Button } from '@/shared/ui/button';
-import { ListCard } from '@/shared/ui/card';
 import { PARTS_BASIS_OPTIONS } from '@/shared/ui/options';
-import { RadioRow } from '@/shared/ui/radio-row';
+import { RadioList } from '@/shared/ui/radio-list';
 import { Section } from '@/shared/ui/section';
 import { Sheet } from '@/shared/ui/sheet';
 import { TextField } from '@/shared/ui/text-field';
+import { useDiscardGuard } from '@/shared/ui/use-discard-guard';
 
 /** `materialId`, when given, becomes the formula's first row. */
 export function NewFormulaSheet({ materialId = '' }: { materialId?: string }): ReactElement {
@@ -26,6 +26,7 @@ export function NewFormulaSheet({ materialId = '' }: { materialId?: string }): R
   const [partsBasis, setPartsBasis] = useState(lastPartsBasis ?? 'volume');
   const [name, setName] = useState('');
   const [nameError, setNameError] = useState<string>();
+  const discardGuard = useDiscardGuard(name.trim() !== '');
 
   function changeName(text: string): void {
     setName(text);
@@ -37,7 +38,9 @@ export function NewFormulaSheet({ materialId = '' }: { materialId?: string }): R
     if (!validation.isValid) return setNameError(validation.message);
     const sources = material ? [getMaterialSource(material)] : [];
     const result = runAction(createFormula, name, partsBasis, sources);
-    if (result.isSaved) router.replace(getFormulaHref(result.value));
+    if (!result.isSaved) return;
+    discardGuard.markSaved();
+    router.replace(getFormulaHref(result.value));
   }
 
   return (
@@ -57,18 +60,9 @@ export function NewFormulaSheet({ materialId = '' }: { materialId?: string }): R
         autoFocus
       />
       <Section title="Measure parts">
-        <ListCard>
-          {PARTS_BASIS_OPTIONS.map(({ value, label, detail }) => (
-            <RadioRow
-              key={value}
-              title={label}
-              subtitle={detail}
-              isSelected={value === partsBasis}
-              onPress={() => setPartsBasis(value)}
-            />
-          ))}
-        </ListCard>
+        <RadioList options={PARTS_BASIS_OPTIONS} value={partsBasis} onChange={setPartsBasis} />
       </Section>
+      {discardGuard.dialog}
     </Sheet>
   );
 }

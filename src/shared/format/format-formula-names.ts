@@ -1,5 +1,6 @@
 import type { Formula } from '../formulation/records/formula';
 import { joinNames } from './join-names';
+import type { NumberFormatter } from './number-formatter';
 
 type NamedTrial = Pick<Formula, 'name' | 'trialNumber'>;
 
@@ -17,6 +18,16 @@ export function formatTrialCaption(formula: NamedTrial): string {
 /** “Fig”, or “Fig” (trial 2) after a family's first trial or where the name alone is ambiguous. */
 export function formatFormulaName({ name, trialNumber }: NamedTrial, isAmbiguous = false): string {
   return trialNumber > 1 || isAmbiguous ? `“${name}” (trial ${trialNumber})` : `“${name}”`;
+}
+
+/** "2 formulas", or "2 formulas, 5 trials" when a family has several. */
+export function formatFamilyCount(
+  familyCount: number,
+  trialCount: number,
+  { formatCount }: NumberFormatter,
+): string {
+  const families = formatCount(familyCount, 'formula');
+  return trialCount > familyCount ? `${families}, ${formatCount(trialCount, 'trial')}` : families;
 }
 
 /** Names the first formulas in a sentence, and counts the rest. */

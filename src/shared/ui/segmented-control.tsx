@@ -85,7 +85,8 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    padding: SPACING.xs,
+    paddingHorizontal: 2,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.control - INSET,
   },
 });

@@ -1,15 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { ListCard } from './card';
 import { Dialog } from './dialog';
 import { ListRow } from './list-row';
-import { RadioRow } from './radio-row';
-import type { Option } from './segmented-control';
+import { RadioList, type RadioListProps } from './radio-list';
 
-interface SelectProps<Value> {
+interface SelectProps<Value> extends RadioListProps<Value> {
   title: string;
-  options: readonly Option<Value>[];
-  value: Value;
-  onChange(value: NoInfer<Value>): void;
 }
 
 export function SelectDialog<Value extends string | number>({
@@ -21,20 +16,14 @@ export function SelectDialog<Value extends string | number>({
 }: SelectProps<Value> & { onClose(): void }): ReactElement {
   return (
     <Dialog title={title} onClose={onClose}>
-      <ListCard>
-        {options.map((option) => (
-          <RadioRow
-            key={option.value}
-            title={option.label}
-            subtitle={option.detail}
-            isSelected={option.value === value}
-            onPress={() => {
-              onClose();
-              onChange(option.value);
-            }}
-          />
-        ))}
-      </ListCard>
+      <RadioList
+        options={options}
+        value={value}
+        onChange={(chosenValue) => {
+          onClose();
+          onChange(chosenValue);
+        }}
+      />
     </Dialog>
   );
 }

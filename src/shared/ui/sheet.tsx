@@ -2,9 +2,15 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import { addBreakOpportunities } from '../format/add-break-opportunities';
 import { ANIMATION_DURATION_MS, RADIUS, SPACING } from '../theme/tokens';
 import { useColors } from '../theme/use-colors';
 import { goBack } from './go-back';
@@ -14,6 +20,8 @@ import { ToastHost } from './toast-host';
 import { Touchable } from './touchable';
 
 const DISMISS_DISTANCE = 80;
+/** Longer than the navigator takes to fade the route out. */
+const DISMISS_TIMEOUT_MS = 500;
 /** How far the panel rises while the navigator fades the route in. */
 const ENTRY_DISTANCE = 64;
 const SETTLE_TIMING = { duration: ANIMATION_DURATION_MS };
@@ -44,8 +52,10 @@ export function Sheet({
     .activeOffsetY(10)
     .onUpdate(({ translationY }) => offsetY.set(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
-      if (translationY > DISMISS_DISTANCE) scheduleOnRN(goBack);
-      else offsetY.set(withTiming(0, SETTLE_TIMING));
+      const isDismissed = translationY > DISMISS_DISTANCE;
+      if (isDismissed) scheduleOnRN(goBack);
+      // A discard guard can keep the sheet open, so it settles in either case.
+      offsetY.set(withDelay(isDismissed ? DISMISS_TIMEOUT_MS : 0, withTiming(0, SETTLE_TIMING)));
     });
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
   const panelStyle = {
@@ -77,7 +87,7 @@ export function Sheet({
               {leading}
               <Column isFlexible>
                 <Text role="heading" variant="cardTitle">
-                  {title}
+                  {addBreakOpportunities(title)}
                 </Text>
                 {subtitle !== undefined && (
                   <Text variant="secondary" color="textMuted">

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { selectAccordUsages } from '@/data/repositories/usage-repository';
 import { useLiveQuery } from '@/data/workspace/use-query';
 import { formatFormulaNames } from '@/shared/format/format-formula-names';
+import { countFamilies } from '@/shared/formulation/count-families';
 import { Banner } from '@/shared/ui/banner';
 import { useFormatter } from '@/shared/use-formatter';
 
@@ -14,7 +15,7 @@ export function AccordUsageNotice({ formulaId }: { formulaId: string }): ReactEl
     <Banner
       tone="warning"
       icon={Blend}
-      title={`Used in ${formatCount(usages.length, 'formula')}`}
+      title={`Used in ${formatCount(countFamilies(usages), 'formula')}`}
       message={`An edit here also changes ${formatFormulaNames(usages)}. Clone a trial to experiment.`}
     />
   );

@@ -20,7 +20,7 @@ interface Trial {
 }
 
 /** The versions of one name are one family. A formula without a version stands alone. */
-function groupFamilies(formulas: ReviewFormula[]): ReviewFormula[][] {
+export function groupFamilies(formulas: ReviewFormula[]): ReviewFormula[][] {
   const familiesByKey = new Map<string, ReviewFormula[]>();
   for (const formula of formulas) {
     const familyKey = formula.version === undefined ? `key ${formula.key}` : `name ${formula.name}`;

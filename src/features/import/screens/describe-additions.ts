@@ -1,10 +1,13 @@
 import type { NumberFormatter } from '@/shared/format/number-formatter';
 import { listInventoryMaterials } from '../review/create-material-records';
+import { groupFamilies } from '../review/create-records';
 import type { Review } from '../review/review';
 
 /** Returns what confirming adds, such as "formula and 3 materials", or '' when it adds nothing. */
 export function describeAdditions(review: Review, { formatCount }: NumberFormatter): string {
-  const formulaCount = review.formulas.filter(({ importedRows }) => importedRows.length > 0).length;
+  const formulaCount = groupFamilies(
+    review.formulas.filter(({ importedRows }) => importedRows.length > 0),
+  ).length;
   const additions: string[] = [];
   if (formulaCount > 0)
     additions.push(formulaCount === 1 ? 'formula' : formatCount(formulaCount, 'formula'));

@@ -1,5 +1,6 @@
 import Columns3 from 'lucide-react-native/icons/columns-3';
 import type { ReactElement } from 'react';
+import { formatFamilyCount } from '@/shared/format/format-formula-names';
 import { ListCard } from '@/shared/ui/card';
 import { Column } from '@/shared/ui/layout';
 import { ListRow } from '@/shared/ui/list-row';
@@ -7,6 +8,7 @@ import { SelectRow } from '@/shared/ui/select';
 import { Text } from '@/shared/ui/text';
 import { useFormatter } from '@/shared/use-formatter';
 import type { TableColumn } from '../reading/raw-import';
+import { groupFamilies } from '../review/create-records';
 import { editFormula, type FormulaEdit } from '../review/decisions';
 import { getColumnTitle } from './columns-dialog';
 import { FormulaOptions, FormulaTitle } from './formula-options';
@@ -29,7 +31,8 @@ export function ReviewSummary({
   session: ReviewSession;
   onEditColumns(): void;
 }): ReactElement {
-  const { formatCount, formatNumber } = useFormatter();
+  const formatter = useFormatter();
+  const { formatCount, formatNumber } = formatter;
   const { formulas, materials, newMaterialCount } = session.review;
   const { columns, areColumnsInferred } = session.draft;
   const formula = formulas.length === 1 ? formulas[0] : undefined;
@@ -50,7 +53,7 @@ export function ReviewSummary({
         <Column>
           <Text role="heading" variant="screenTitle">
             {formulas.length > 0
-              ? formatCount(formulas.length, 'formula')
+              ? formatFamilyCount(groupFamilies(formulas).length, formulas.length, formatter)
               : formatCount(materials.length, 'material')}
           </Text>
           <Text variant="secondary" color="textMuted">

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { selectMaterialUsageCount } from '@/data/repositories/usage-repository';
+import { selectMaterialUsageCounts } from '@/data/repositories/usage-repository';
 import { useFormatMoney } from '@/data/workspace/use-format-money';
 import { useFocusedQuery } from '@/data/workspace/use-query';
+import { formatFamilyCount } from '@/shared/format/format-formula-names';
 import { SOLVENT_PROPERTIES } from '@/shared/formulation/vocabulary';
 import { getMaterialHref } from '@/shared/routes';
 import { ListCard } from '@/shared/ui/card';
@@ -12,12 +13,13 @@ import { useFormatter } from '@/shared/use-formatter';
 import { useInventoryEntry } from '../use-material';
 
 export function InventorySection({ materialId }: { materialId: string }): ReactElement {
-  const { formatNumber, formatCount } = useFormatter();
+  const formatter = useFormatter();
+  const { formatNumber } = formatter;
   const formatMoney = useFormatMoney();
   const { stockGrams, price, usualDilutionPercent, usualDiluent, supplier, storageLocation } =
     useInventoryEntry(materialId);
-  const usageCount = useFocusedQuery(({ database }) =>
-    selectMaterialUsageCount(database, materialId),
+  const { familyCount, trialCount } = useFocusedQuery(({ database }) =>
+    selectMaterialUsageCounts(database, materialId),
   );
   const rows = [
     {
@@ -47,9 +49,11 @@ export function InventorySection({ materialId }: { materialId: string }): ReactE
         ))}
         <ListRow
           title="Used in"
-          value={usageCount === 0 ? 'No formulas' : formatCount(usageCount, 'formula')}
+          value={
+            trialCount === 0 ? 'No formulas' : formatFamilyCount(familyCount, trialCount, formatter)
+          }
           onPress={
-            usageCount === 0
+            trialCount === 0
               ? undefined
               : () => router.push(getMaterialHref(materialId, 'formulas'))
           }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { addBreakOpportunities } from '@/shared/format/add-break-opportunities';
 import type { Material } from '@/shared/formulation/records/material';
 import type { TextVariant } from '@/shared/theme/typography';
 import { FAMILY_EMBLEMS, IconTile } from '@/shared/ui/icon-tile';
@@ -22,7 +23,7 @@ export function MaterialHeading({ material }: { material: Material }): ReactElem
         <IconTile emblem={FAMILY_EMBLEMS[family]} size={64} />
         <Column isFlexible>
           <Text role="heading" variant={getTitleVariant(name)}>
-            {name}
+            {addBreakOpportunities(name)}
           </Text>
           <Text variant="secondary" color="textMuted">
             {facts.filter(Boolean).join(' · ')}

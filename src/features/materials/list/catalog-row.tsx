@@ -1,6 +1,7 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
+import { addBreakOpportunities } from '@/shared/format/add-break-opportunities';
 import type { Material } from '@/shared/formulation/records/material';
 import type { Tier } from '@/shared/formulation/vocabulary';
 import { TierDot } from '@/shared/ui/color-dot';
@@ -46,7 +47,7 @@ export function CatalogRow({
     >
       <IconTile emblem={emblem} />
       <Column isFlexible>
-        <Text variant="bodyMedium">{title}</Text>
+        <Text variant="bodyMedium">{addBreakOpportunities(title)}</Text>
         <Text variant="secondary" color="textMuted" numberOfLines={1}>
           {isInFormula && (
             <Text variant="secondaryStrong" color="accent">
