@@ -1,11 +1,12 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { updateFormulaFields } from '@/data/actions/update-formula-fields';
 import { SAFETY_TABLES } from '@/data/reference/safety-tables';
 import { useRunAction } from '@/data/workspace/use-run-action';
-import { hasAromatics, type Composition } from '@/shared/formulation/composition';
+import { hasAromatics } from '@/shared/formulation/composition';
 import { assessSafety } from '@/shared/formulation/safety/assess-safety';
 import { FormulaNameField } from '@/shared/ui/formula-name-field';
 import { Column } from '@/shared/ui/layout';
+import { useOpenComposition } from '../composition-context';
 import { AccordUsageNotice } from './accord-usage-notice';
 import { PyramidCard } from './pyramid-card';
 import { ToolButtons } from './tool-buttons';
@@ -13,10 +14,12 @@ import { TrialStrip } from './trial-strip';
 import { WeighingNotice } from './weighing-notice';
 
 /** Everything above the rows. */
-export function FormulaOverview({ composition }: { composition: Composition }): ReactElement {
+export function FormulaOverview(): ReactElement {
+  const composition = useOpenComposition();
   const { id, rootId, name } = composition.formula;
   const runAction = useRunAction();
-  const isOverLimit = assessSafety(composition, SAFETY_TABLES).verdict === 'over';
+  // A typed amount is painted first; the safety check follows in the next render.
+  const isOverLimit = assessSafety(useDeferredValue(composition), SAFETY_TABLES).verdict === 'over';
   return (
     <Column gap="md">
       <Column>

@@ -6,6 +6,7 @@ import { SPACING } from '@/shared/theme/tokens';
 import { TextButton } from '@/shared/ui/button';
 import { CardSegment } from '@/shared/ui/card';
 import { useFormatter } from '@/shared/use-formatter';
+import { useOpenComposition } from '../composition-context';
 import { formatShares } from '../format-shares';
 import { CeilingBadge } from './ceiling-badge';
 import type { RowEntry } from './list-entries';
@@ -20,10 +21,18 @@ interface FormulaRowProps {
   onToggleAccord(itemId: string): void;
 }
 
-// `entry` is new after every edit. The children take primitives, so an unchanged row skips them.
-export function FormulaRow({ entry, rowFocus, onToggleAccord }: FormulaRowProps): ReactElement {
+// `row` is new after every edit. The children take primitives, so an unchanged row skips them.
+export function FormulaRow({
+  entry,
+  rowFocus,
+  onToggleAccord,
+}: FormulaRowProps): ReactElement | null {
   const formatter = useFormatter();
-  const { row, overCeilingMaterials, isOpen, isFirst, isLast } = entry;
+  const row = useOpenComposition().rows.find(({ item }) => item.id === entry.key);
+  // The list keeps a removed row's cell for reuse.
+  if (!row) return null;
+
+  const { overCeilingMaterials, isOpen, isFirst, isLast } = entry;
   const { name } = row;
   const { id: itemId, formulaId, parts, locked, dilutionPercent } = row.item;
   const isAccord = row.accord !== undefined;

@@ -8,8 +8,8 @@ type SectionTitle = (typeof SECTION_TITLES)[number];
 
 export interface RowEntry {
   type: 'row';
+  /** The row's id. Its amounts are left out, so that typing one changes no entry. */
   key: string;
-  row: ComposedRow;
   /** The materials of this row that exceed their ceiling in the whole formula. */
   overCeilingMaterials: Material[];
   isOpen: boolean;
@@ -40,7 +40,6 @@ export function createListEntries(
       {
         type: 'row',
         key: row.item.id,
-        row,
         overCeilingMaterials: overCeilingMaterials.filter((material) =>
           containsMaterial(row, material),
         ),

@@ -1,32 +1,35 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Composition } from '@/shared/formulation/composition';
 import { SPACING } from '@/shared/theme/tokens';
 import { CardSegment } from '@/shared/ui/card';
 import { TierDot } from '@/shared/ui/color-dot';
 import { EmptyState } from '@/shared/ui/empty-state';
 import { SectionHeader } from '@/shared/ui/section';
 import { VirtualList } from '@/shared/ui/virtual-list';
+import { useOpenComposition } from '../composition-context';
 import { ComponentRow } from './component-row';
 import { FormulaRow } from './formula-row';
-import { createListEntries, type ListEntry } from './list-entries';
+import type { ListEntry } from './list-entries';
 import { RowSummary } from './row-summary';
 import { ListChangeContext, SlidingCell } from './sliding-cell';
 import { useListChange } from './use-list-change';
+import { useListEntries } from './use-list-entries';
 import { useRowFocus } from './use-row-focus';
 
 interface RowListProps {
-  composition: Composition;
   header: ReactElement;
   footer: ReactElement;
 }
 
-export function RowList({ composition, header, footer }: RowListProps): ReactElement {
+export function RowList({ header, footer }: RowListProps): ReactElement {
+  const composition = useOpenComposition();
+  const formulaId = composition.formula.id;
+  const isEmpty = composition.rows.length === 0;
   const [listRef, rowFocus] = useRowFocus();
   const [openItemIds, setOpenItemIds] = useState<string[]>([]);
-  const entries = createListEntries(composition, openItemIds);
+  const entries = useListEntries(composition, openItemIds);
   const listChange = useListChange(
-    composition.formula.id,
+    formulaId,
     entries.map(({ key }) => key),
   );
 
@@ -43,7 +46,7 @@ export function RowList({ composition, header, footer }: RowListProps): ReactEle
           <>
             {header}
             <RowSummary
-              formulaId={composition.formula.id}
+              formulaId={formulaId}
               entries={entries}
               onShowEntry={(index) => listRef.current?.scrollToIndex({ index, viewPosition: 0.5 })}
             />
@@ -78,7 +81,7 @@ export function RowList({ composition, header, footer }: RowListProps): ReactEle
         keyboardDismissMode="interactive"
         ListFooterComponent={
           <>
-            {composition.rows.length === 0 && (
+            {isEmpty && (
               <EmptyState
                 title="No materials yet"
                 message="Add several at once, then type their parts one after another."
