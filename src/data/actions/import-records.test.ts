@@ -1,5 +1,6 @@
 import { buildFormula } from '@test/builders';
 import { createTestWorkspace } from '@test/create-test-workspace';
+import { selectMaterialUsages } from '../repositories/usage-repository';
 import { importRecords } from './import-records';
 
 test.each([
@@ -11,4 +12,14 @@ test.each([
   await expect(
     importRecords(workspace, { materials: [], inventory: [], formulas: [], ...records }),
   ).rejects.toThrow('A material of this import has been deleted');
+});
+
+test("lists an imported formula among its material's usages", async () => {
+  const workspace = await createTestWorkspace();
+  const formulas = [buildFormula('iris', [{ materialId: 'hedione' }])];
+
+  await importRecords(workspace, { materials: [], inventory: [], formulas });
+
+  const { database } = workspace.store.getState();
+  expect(selectMaterialUsages(database, 'hedione')).toMatchObject([{ id: 'iris' }]);
 });

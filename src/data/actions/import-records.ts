@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { sumBy } from '@/shared/formulation/arithmetic';
 import { formulaHeaderSchema, type Formula } from '@/shared/formulation/records/formula';
 import { formulaItemSchema } from '@/shared/formulation/records/formula-item';
@@ -8,13 +9,17 @@ import {
 import { materialSchema, type Material } from '@/shared/formulation/records/material';
 import { parseRecord } from '@/shared/formulation/records/parse-record';
 import { RefusalError } from '@/shared/refusal-error';
-import { selectFormulaCounts, upsertFormula } from '../repositories/formula-repository';
+import {
+  selectFormulaCounts,
+  upsertFormulaWithoutUsages,
+} from '../repositories/formula-repository';
 import { upsertInventoryEntry } from '../repositories/inventory-repository';
 import { upsertMaterial } from '../repositories/material-repository';
+import { insertUsagesInBulk } from '../repositories/usage-repository';
 import { assertMaterialCapacity } from '../workspace/assert-material-capacity';
 import { assertWithinLimit } from '../workspace/assert-within-limit';
 import { commitLongChange } from '../workspace/commit-long-change';
-import type { ReportProgress, Steps } from '../workspace/steps';
+import { scaleSteps, type ReportProgress, type Steps } from '../workspace/steps';
 import type { Workspace, WorkspaceState } from '../workspace/workspace';
 
 type ImportedEntry = Partial<InventoryEntry> & Pick<InventoryEntry, 'materialId'>;
@@ -32,7 +37,15 @@ export function importRecords(
   records: ImportedRecords,
   reportProgress?: ReportProgress,
 ): Promise<void> {
-  return commitLongChange(workspace, (state) => writeRecords(state, records), reportProgress);
+  return commitLongChange(
+    workspace,
+    function* (state) {
+      const changedFields = yield* scaleSteps(writeRecords(state, records), 0, 0.8);
+      yield* scaleSteps(insertUsagesInBulk(state.database, records.formulas), 0.8, 1);
+      return changedFields;
+    },
+    reportProgress,
+  );
 }
 
 function assertCapacity(state: WorkspaceState, { materials, formulas }: ImportedRecords): void {
@@ -86,10 +99,14 @@ function* writeRecords(
     inventoryByMaterialId.set(entry.materialId, entry);
     yield (materials.length + index) / recordCount;
   }
+  const itemSchema = z.compile(formulaItemSchema);
   for (const [index, formula] of formulas.entries()) {
-    const items = formula.items.map((item) => parseRecord(formulaItemSchema, item));
+    const items = formula.items.map((item) => parseRecord(itemSchema, item));
     for (const item of items) if ('materialId' in item) assertMaterialExists(item.materialId);
-    upsertFormula(state.database, { ...parseRecord(formulaHeaderSchema, formula), items });
+    upsertFormulaWithoutUsages(state.database, {
+      ...parseRecord(formulaHeaderSchema, formula),
+      items,
+    });
     yield (materials.length + inventory.length + index) / recordCount;
   }
   return { materialsById, inventoryByMaterialId };

@@ -1,4 +1,4 @@
-/** @jest-environment ./test/time-zone-environment.js */
+/** @jest-environment ./test/support/time-zone-environment.js */
 import { buildFormula } from '@test/builders';
 import { createTestWorkspace } from '@test/create-test-workspace';
 import { selectMaceration } from '../repositories/maceration-repository';

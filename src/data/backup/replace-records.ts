@@ -5,7 +5,7 @@ import { upsertFormulaWithoutUsages } from '../repositories/formula-repository';
 import { upsertInventoryEntry } from '../repositories/inventory-repository';
 import { upsertMaceration } from '../repositories/maceration-repository';
 import { upsertMaterial } from '../repositories/material-repository';
-import { insertAllUsages } from '../repositories/usage-repository';
+import { insertUsagesInBulk } from '../repositories/usage-repository';
 import { scaleSteps, type Steps } from '../workspace/steps';
 import type { Backup } from './backup';
 
@@ -41,7 +41,7 @@ export function* replaceRecords(database: Database, backup: Backup): Steps<void>
   yield* scaleSteps(insertAll(backup.materials, upsertMaterial), 0, 0.1);
   yield* scaleSteps(insertAll(backup.inventory, upsertInventoryEntry), 0.1, 0.15);
   yield* scaleSteps(insertAll(backup.formulas, upsertFormulaWithoutUsages), 0.15, 0.7);
-  yield* scaleSteps(insertAllUsages(database, backup.formulas), 0.7, 0.9);
+  yield* scaleSteps(insertUsagesInBulk(database, backup.formulas), 0.7, 0.9);
   yield* scaleSteps(insertAll(backup.evaluations, upsertEvaluation), 0.9, 0.93);
   yield* scaleSteps(insertAll(backup.macerations, upsertMaceration), 0.93, 0.95);
   yield* scaleSteps(insertAll(backup.batchRecords, upsertBatchRecord), 0.95, 1);

@@ -59,7 +59,7 @@ export function upsertFormula(database: Database, formula: Formula): void {
   upsertFormulaItems(database, formula);
 }
 
-/** For an edit that keeps every row's source, and for a bulk load, which ends with `insertAllUsages`. */
+/** For an edit that keeps every row's source, and for a bulk load, which ends with `insertUsagesInBulk`. */
 export function upsertFormulaWithoutUsages(database: Database, formula: Formula): void {
   upsertFormulaHeader(database, formula);
   upsertFormulaItems(database, formula);

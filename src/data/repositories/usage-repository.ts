@@ -92,8 +92,8 @@ export function replaceUsages(database: Database, formula: Formula): void {
   insertAccordUsages(database, formula);
 }
 
-/** Fills the empty reverse indexes. Writing by material keeps a bulk load from touching pages at random. */
-export function* insertAllUsages(database: Database, formulas: Formula[]): Steps<void> {
+/** Indexes formulas that have no entries yet. Writing by material avoids touching pages at random. */
+export function* insertUsagesInBulk(database: Database, formulas: Formula[]): Steps<void> {
   const formulaIdsByMaterialId = new Map<string, string[]>();
   for (const formula of formulas) {
     insertAccordUsages(database, formula);
