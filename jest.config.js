@@ -1,6 +1,7 @@
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/src/$1',
-  '^@(modules|dev|test)/(.*)$': '<rootDir>/$1/$2',
+  '^@(modules|dev)/(.*)$': '<rootDir>/$1/$2',
+  '^@test/(.*)$': '<rootDir>/test/support/$1',
   '^lucide-react-native/icons/(.*)$':
     '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
 };
@@ -16,7 +17,7 @@ function createPlatformProject(platform, testMatch) {
     testMatch,
     moduleNameMapper,
     resolver: 'react-native-worklets/jest/resolver',
-    setupFilesAfterEnv: ['<rootDir>/test/setup-platform.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup-platform.js'],
     transform: {
       '^(?!.*node_modules).*/src/.*\\.tsx?$': [
         'babel-jest',

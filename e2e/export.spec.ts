@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
-import { readPdf } from '../test/read-pdf';
+import { readPdf } from '@test/read-pdf';
 import { test } from './support/test';
 
 test('the PDF of an over-limit batch warns without being asked to', async ({ page }) => {

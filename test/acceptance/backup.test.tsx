@@ -1,8 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 import { createSampleWorkspace } from '@dev/workspaces/sample-workspace';
-import { TEST_TIME } from '../fake-services';
-import { readWorkspaceContent } from '../read-workspace-content';
-import { launchApp, pressControl, renderApp } from '../render-app';
+import { TEST_TIME } from '@test/fake-services';
+import { readWorkspaceContent } from '@test/read-workspace-content';
+import { launchApp, pressControl, renderApp } from '@test/render-app';
 
 async function exportSampleWorkspace() {
   const app = await renderApp('/settings', createSampleWorkspace(new Date(TEST_TIME)));

@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
-import { buildFormula, buildMaterial } from '../builders';
-import { pressControl, renderApp } from '../render-app';
+import { buildFormula, buildMaterial } from '@test/builders';
+import { pressControl, renderApp } from '@test/render-app';
 
 test('check 4: 50 mL of EDP at SG 0.90 is 8.100 g, 405 drops and 32.80 g of alcohol', async () => {
   await renderApp('/formulas/single/batch', {

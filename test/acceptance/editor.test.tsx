@@ -1,8 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 import { selectEvaluation } from '@/data/repositories/evaluation-repository';
 import { selectFamilyTrials } from '@/data/repositories/formula-repository';
-import { buildEvaluation, buildFormula, buildMaterial } from '../builders';
-import { pressControl, renderApp } from '../render-app';
+import { buildEvaluation, buildFormula, buildMaterial } from '@test/builders';
+import { pressControl, renderApp } from '@test/render-app';
 
 const materials = [
   ...['A', 'B', 'C'].map((id) => buildMaterial(id)),

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
-import { buildFormula, buildMaterial } from '../builders';
-import { readPdf } from '../read-pdf';
-import { pressControl, renderApp } from '../render-app';
+import { buildFormula, buildMaterial } from '@test/builders';
+import { readPdf } from '@test/read-pdf';
+import { pressControl, renderApp } from '@test/render-app';
 
 const SHEET_URL = '/sheets/export?formulaId=study';
 

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { selectCustomMaterials } from '@/data/repositories/material-repository';
 import { FAMILIES } from '@/shared/formulation/vocabulary';
-import { buildFormula, buildMaterial } from '../builders';
-import { pressControl, renderApp } from '../render-app';
+import { buildFormula, buildMaterial } from '@test/builders';
+import { pressControl, renderApp } from '@test/render-app';
 
 const countMaterialRows = () => screen.queryAllByText(/^(Top|Heart|Base)$/).length;
 

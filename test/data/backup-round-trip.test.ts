@@ -6,9 +6,9 @@ import { deleteFormula } from '@/data/actions/delete-formula';
 import { updateSettings } from '@/data/actions/update-settings';
 import type { Workspace } from '@/data/workspace/workspace';
 import { CARRIERS, FAMILIES, GRADES, SOLVENTS, TIERS } from '@/shared/formulation/vocabulary';
-import { expectBackupRoundTrip } from './backup-transfer';
-import { buildEvaluation, buildFormula, buildInventoryEntry, buildMaterial } from './builders';
-import { createTestWorkspace } from './create-test-workspace';
+import { expectBackupRoundTrip } from '@test/backup-transfer';
+import { buildEvaluation, buildFormula, buildInventoryEntry, buildMaterial } from '@test/builders';
+import { createTestWorkspace } from '@test/create-test-workspace';
 
 const RUN_OPTIONS = { seed: 11, numRuns: 25 };
 const MATERIAL_IDS = ['orris', '__proto__', `it's "ω" {"parts":`];

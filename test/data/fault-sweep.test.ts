@@ -26,9 +26,9 @@ import { MIGRATIONS } from '@/data/database/migrations';
 import { listRestorePoints } from '@/data/restore-points/restore-point';
 import { takeRestorePoint } from '@/data/restore-points/take-restore-point';
 import { replaceParts } from '@/shared/formulation/records/formula';
-import { buildBackup } from './backup-builders';
-import { buildEvaluation, buildFormula, buildInventoryEntry, buildMaterial } from './builders';
-import { FAULT_MODES, sweepFaults } from './sweep-faults';
+import { buildBackup } from '@test/backup-builders';
+import { buildEvaluation, buildFormula, buildInventoryEntry, buildMaterial } from '@test/builders';
+import { FAULT_MODES, sweepFaults } from '@test/sweep-faults';
 
 /** Every table has a row, and deleting `<prefix>-formula` or `<prefix>-spare` changes several. */
 function buildRecords(prefix: string) {

@@ -2,10 +2,10 @@ import { assertIntegrity } from '@/data/database/database-files';
 import { DATABASE_FILE_NAME } from '@/data/database/open-database';
 import { launchWorkspace } from '@/data/workspace/launch-workspace';
 import type { Workspace } from '@/data/workspace/workspace';
-import { expectBackupRoundTrip, exportBackupBytes, importBackupBytes } from './backup-transfer';
-import { createTestWorkspace } from './create-test-workspace';
-import { createFakeServices } from './fake-services';
-import { BACKUP_V1_TEXT, DATABASE_V1_BYTES } from './read-fixtures';
+import { expectBackupRoundTrip, exportBackupBytes, importBackupBytes } from '@test/backup-transfer';
+import { createTestWorkspace } from '@test/create-test-workspace';
+import { createFakeServices } from '@test/fake-services';
+import { BACKUP_V1_TEXT, DATABASE_V1_BYTES } from '@test/read-fixtures';
 
 async function launchOnFixture() {
   const services = await createFakeServices();

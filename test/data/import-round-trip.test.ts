@@ -10,9 +10,9 @@ import { createNameKey } from '@/features/import/matching/name-words';
 import { createRecords } from '@/features/import/review/create-records';
 import type { FormulaItem } from '@/shared/formulation/records/formula-item';
 import { FAMILIES, PARTS_BASES, SOLVENTS, TIERS } from '@/shared/formulation/vocabulary';
-import { buildComposition, buildFormula, buildInventoryEntry, buildMaterial } from './builders';
-import { createTestWorkspace } from './create-test-workspace';
-import { reviewImport, summarizeImport } from './review-import';
+import { buildComposition, buildFormula, buildInventoryEntry, buildMaterial } from '@test/builders';
+import { createTestWorkspace } from '@test/create-test-workspace';
+import { reviewImport, summarizeImport } from '@test/review-import';
 
 const RUN_OPTIONS = { seed: 6, numRuns: 300 };
 const RECORD_SERVICES = { createId: () => 'id', getCurrentTime: () => new Date(0) };

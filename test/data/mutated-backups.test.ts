@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { buildBatchRecord } from '@dev/workspaces/build-batch-record';
 import { importBackup } from '@/data/actions/import-backup';
-import { buildBackup } from './backup-builders';
-import { expectBackupRoundTrip, importBackupBytes } from './backup-transfer';
-import { buildFormula } from './builders';
-import { createTestWorkspace } from './create-test-workspace';
-import { applyMutation, generateMutation, readUnlessRefused } from './mutate-backup';
-import { BACKUP_V1_TEXT } from './read-fixtures';
-import { readWorkspaceContent } from './read-workspace-content';
+import { buildBackup } from '@test/backup-builders';
+import { expectBackupRoundTrip, importBackupBytes } from '@test/backup-transfer';
+import { buildFormula } from '@test/builders';
+import { createTestWorkspace } from '@test/create-test-workspace';
+import { applyMutation, generateMutation, readUnlessRefused } from '@test/mutate-backup';
+import { BACKUP_V1_TEXT } from '@test/read-fixtures';
+import { readWorkspaceContent } from '@test/read-workspace-content';
 
 const RUN_OPTIONS = { seed: 3, numRuns: Number(process.env.MUTATION_RUN_COUNT ?? 50) };
 

@@ -4,9 +4,9 @@ import { listRestorePoints } from '@/data/restore-points/restore-point';
 import { stageEmptyDatabase, stageRestorePoint } from '@/data/restore-points/swap-database';
 import { takeRestorePoint } from '@/data/restore-points/take-restore-point';
 import { launchWorkspace } from '@/data/workspace/launch-workspace';
-import { buildFormula } from './builders';
-import { createTestWorkspace } from './create-test-workspace';
-import { FAULT_MODES } from './sweep-faults';
+import { buildFormula } from '@test/builders';
+import { createTestWorkspace } from '@test/create-test-workspace';
+import { FAULT_MODES } from '@test/sweep-faults';
 
 const DAMAGED_FILES = ['', '-wal', '-shm'].map((suffix, index) => ({
   suffix,

@@ -20,11 +20,11 @@ import type { Workspace } from '@/data/workspace/workspace';
 import { readImport } from '@/features/import/reading/read-import';
 import { SIZE_LIMITS } from '@/shared/formulation/size-limits';
 import { RefusalError } from '@/shared/refusal-error';
-import { buildBackup, buildBackupText } from './backup-builders';
-import { expectBackupRoundTrip, exportBackupBytes, importBackupBytes } from './backup-transfer';
-import { buildAccordChain, buildFormula, buildMaterial } from './builders';
-import { createTestWorkspace } from './create-test-workspace';
-import { readWorkspaceContent } from './read-workspace-content';
+import { buildBackup, buildBackupText } from '@test/backup-builders';
+import { expectBackupRoundTrip, exportBackupBytes, importBackupBytes } from '@test/backup-transfer';
+import { buildAccordChain, buildFormula, buildMaterial } from '@test/builders';
+import { createTestWorkspace } from '@test/create-test-workspace';
+import { readWorkspaceContent } from '@test/read-workspace-content';
 
 const HEDIONE = { materialId: 'hedione', tier: 'Heart' } as const;
 const NESTED_JSON = '['.repeat(200_000) + ']'.repeat(200_000);

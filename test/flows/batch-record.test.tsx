@@ -6,8 +6,8 @@ import { selectBatchRecords } from '@/data/repositories/batch-record-repository'
 import { selectFamilyTrials } from '@/data/repositories/formula-repository';
 import { selectInventory } from '@/data/repositories/inventory-repository';
 import { selectMaceration } from '@/data/repositories/maceration-repository';
-import { createTestWorkspace } from '../create-test-workspace';
-import { launchApp, pressControl, renderApp } from '../render-app';
+import { createTestWorkspace } from '@test/create-test-workspace';
+import { launchApp, pressControl, renderApp } from '@test/render-app';
 import {
   acceptTargets,
   confirmAmount,
@@ -15,7 +15,7 @@ import {
   materials,
   RECORDS,
   URL,
-} from '../weighing-fixture';
+} from '@test/weighing-fixture';
 
 describe('a finished weighing', () => {
   async function finishBatch(firstAmount?: string) {

@@ -4,9 +4,9 @@ import type { WorkspaceRecords } from '@dev/workspaces/workspace-records';
 import { updateSettings } from '@/data/actions/update-settings';
 import type { Formula } from '@/shared/formulation/records/formula';
 import type { FormulaItem } from '@/shared/formulation/records/formula-item';
-import { buildFormula, buildInventoryEntry, buildMaterial } from '../builders';
-import { createTestWorkspace } from '../create-test-workspace';
-import { fillField, launchApp, pressControl, renderApp } from '../render-app';
+import { buildFormula, buildInventoryEntry, buildMaterial } from '@test/builders';
+import { createTestWorkspace } from '@test/create-test-workspace';
+import { fillField, launchApp, pressControl, renderApp } from '@test/render-app';
 
 const URL = '/formulas/fig/batch';
 const materials = [

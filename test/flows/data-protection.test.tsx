@@ -6,11 +6,11 @@ import { DATABASE_FILE_NAME } from '@/data/database/open-database';
 import { selectFormula } from '@/data/repositories/formula-repository';
 import { listRestorePoints } from '@/data/restore-points/restore-point';
 import { takeRestorePoint } from '@/data/restore-points/take-restore-point';
-import { buildBackupText } from '../backup-builders';
-import { buildFormula, buildMaterial } from '../builders';
-import { createTestWorkspace } from '../create-test-workspace';
-import { TEST_TIME } from '../fake-services';
-import { launchApp, pressControl } from '../render-app';
+import { buildBackupText } from '@test/backup-builders';
+import { buildFormula, buildMaterial } from '@test/builders';
+import { createTestWorkspace } from '@test/create-test-workspace';
+import { TEST_TIME } from '@test/fake-services';
+import { launchApp, pressControl } from '@test/render-app';
 
 const DISK_FULL = 'database or disk is full';
 const REMINDER = 'Time for a backup';

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { selectFamilyTrials } from '@/data/repositories/formula-repository';
-import { buildFormula, buildMaterial } from '../builders';
-import { doubleTapButton, pressControl, renderApp } from '../render-app';
+import { buildFormula, buildMaterial } from '@test/builders';
+import { doubleTapButton, pressControl, renderApp } from '@test/render-app';
 
 const RECORDS = {
   materials: [buildMaterial('Iris'), buildMaterial('Moss'), buildMaterial('Cedar')],

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { buildFormula } from '../builders';
-import { DEFAULT_ROWS, renderEditor } from '../editor-fixture';
-import { pressControl } from '../render-app';
+import { buildFormula } from '@test/builders';
+import { DEFAULT_ROWS, renderEditor } from '@test/editor-fixture';
+import { pressControl } from '@test/render-app';
 
 describe('row sheet', () => {
   test('moves a row to another tier', async () => {

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { buildBatchRecord } from '@dev/workspaces/build-batch-record';
-import { buildFormula, buildInventoryEntry } from '../builders';
-import { DEFAULT_ROWS, getPartsField, renderEditor } from '../editor-fixture';
-import { fillField, pressControl, renderApp } from '../render-app';
+import { buildFormula, buildInventoryEntry } from '@test/builders';
+import { DEFAULT_ROWS, getPartsField, renderEditor } from '@test/editor-fixture';
+import { fillField, pressControl, renderApp } from '@test/render-app';
 
 /** Focuses the field, and enters `text` one character at a time over its selected value. */
 function typeParts(name: string, text: string) {

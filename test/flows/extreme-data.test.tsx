@@ -2,17 +2,17 @@ import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 import { buildBatchRecord } from '@dev/workspaces/build-batch-record';
 import { readBackup } from '@/data/backup/read-backup';
-import { buildBackup } from '../backup-builders';
-import { buildAccordChain, buildFormula, buildMaterial } from '../builders';
-import { accumulateMutations } from '../mutate-backup';
-import { readPdf } from '../read-pdf';
-import { pressControl, renderApp } from '../render-app';
+import { buildBackup } from '@test/backup-builders';
+import { buildAccordChain, buildFormula, buildMaterial } from '@test/builders';
+import { accumulateMutations } from '@test/mutate-backup';
+import { readPdf } from '@test/read-pdf';
+import { pressControl, renderApp } from '@test/render-app';
 import {
   expectScreensToOpen,
   findScreenFaults,
   listFormulaUrls,
   listMaterialUrls,
-} from '../visit-screens';
+} from '@test/visit-screens';
 
 const SEEDS = Array.from({ length: Number(process.env.SCREEN_SEED_COUNT ?? 1) }, (_, seed) => seed);
 

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from 'expo-router/testing-library';
 import { selectFormulaCounts } from '@/data/repositories/formula-repository';
 import { selectCustomMaterials } from '@/data/repositories/material-repository';
 import { selectInventory } from '@/data/repositories/inventory-repository';
-import { fillField, pressControl, renderApp } from '../render-app';
+import { fillField, pressControl, renderApp } from '@test/render-app';
 
 async function reviewText(text: string) {
   const app = await renderApp('/import');

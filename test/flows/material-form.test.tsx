@@ -1,8 +1,8 @@
 import { act, screen } from 'expo-router/testing-library';
 import { selectCustomMaterials } from '@/data/repositories/material-repository';
 import { TIER_DEFAULTS } from '@/shared/formulation/records/material';
-import { buildMaterial } from '../builders';
-import { fillField, pressControl, renderApp } from '../render-app';
+import { buildMaterial } from '@test/builders';
+import { fillField, pressControl, renderApp } from '@test/render-app';
 
 async function enterText(label: string, text: string) {
   await act(async () => fillField(label, text));

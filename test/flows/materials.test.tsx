@@ -1,8 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 import { selectInventory } from '@/data/repositories/inventory-repository';
 import { selectCustomMaterials } from '@/data/repositories/material-repository';
-import { buildFormula, buildInventoryEntry, buildMaterial } from '../builders';
-import { fillField, pressControl, renderApp } from '../render-app';
+import { buildFormula, buildInventoryEntry, buildMaterial } from '@test/builders';
+import { fillField, pressControl, renderApp } from '@test/render-app';
 
 const queryRow = (name: RegExp) => screen.queryByRole('button', { name });
 

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import type { WorkspaceRecords } from '@dev/workspaces/workspace-records';
 import { selectCustomMaterials } from '@/data/repositories/material-repository';
-import { buildFormula, buildInventoryEntry } from '../builders';
-import { fillField, pressControl, renderApp } from '../render-app';
+import { buildFormula, buildInventoryEntry } from '@test/builders';
+import { fillField, pressControl, renderApp } from '@test/render-app';
 
 const SEARCH_LABEL = 'Name, CAS or smell';
 

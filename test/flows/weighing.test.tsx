@@ -3,10 +3,10 @@ import { buildBatchRecord } from '@dev/workspaces/build-batch-record';
 import { updateFormulaFields } from '@/data/actions/update-formula-fields';
 import { selectBatchRecords } from '@/data/repositories/batch-record-repository';
 import { selectInventory } from '@/data/repositories/inventory-repository';
-import { buildFormula } from '../builders';
-import { createTestWorkspace } from '../create-test-workspace';
-import { launchApp, pressControl, renderApp } from '../render-app';
-import { buildPerfume, SAFETY_MATERIALS } from '../safety-fixtures';
+import { buildFormula } from '@test/builders';
+import { createTestWorkspace } from '@test/create-test-workspace';
+import { launchApp, pressControl, renderApp } from '@test/render-app';
+import { buildPerfume, SAFETY_MATERIALS } from '@test/safety-fixtures';
 import {
   acceptTargets,
   confirmAmount,
@@ -15,7 +15,7 @@ import {
   materials,
   RECORDS,
   URL,
-} from '../weighing-fixture';
+} from '@test/weighing-fixture';
 
 function expectStep(name: string, figure: string) {
   expect(screen.getByRole('heading', { name })).toBeOnTheScreen();

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { assertIntegrity } from '@/data/database/database-files';
-import { expectBackupRoundTrip } from '../backup-transfer';
-import { buildFormula, buildInventoryEntry, buildMaterial } from '../builders';
-import { createTestWorkspace } from '../create-test-workspace';
-import { expectStoreToMatchDatabase } from '../read-workspace-content';
+import { expectBackupRoundTrip } from '@test/backup-transfer';
+import { buildFormula, buildInventoryEntry, buildMaterial } from '@test/builders';
+import { createTestWorkspace } from '@test/create-test-workspace';
+import { expectStoreToMatchDatabase } from '@test/read-workspace-content';
 import { FORMULA_COMMANDS } from './formula-commands';
 import { STOCK_COMMANDS } from './stock-commands';
 import { STORAGE_COMMANDS } from './storage-commands';

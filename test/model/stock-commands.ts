@@ -6,7 +6,7 @@ import { saveInventoryEntry } from '@/data/actions/save-inventory-entry';
 import { saveMaterial } from '@/data/actions/save-material';
 import { undeleteMaterial } from '@/data/actions/undelete-material';
 import { requireWeighing } from '@/data/workspace/write-batch-record';
-import { buildInventoryEntry, buildMaterial } from '../builders';
+import { buildInventoryEntry, buildMaterial } from '@test/builders';
 import { attemptAction, defineCommand, selectCyclic, type CommandContext } from './define-command';
 import { calculateNeatGrams, isSourceUsed } from './workspace-model';
 

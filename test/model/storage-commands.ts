@@ -3,8 +3,8 @@ import { restoreWorkspace } from '@/data/actions/restore-workspace';
 import { listRestorePoints } from '@/data/restore-points/restore-point';
 import { takeRestorePoint } from '@/data/restore-points/take-restore-point';
 import { closeWorkspace, launchWorkspace } from '@/data/workspace/launch-workspace';
-import { exportBackupBytes, importBackupBytes } from '../backup-transfer';
-import { buildFormula, buildMaterial } from '../builders';
+import { exportBackupBytes, importBackupBytes } from '@test/backup-transfer';
+import { buildFormula, buildMaterial } from '@test/builders';
 import { defineCommand, type CommandContext } from './define-command';
 import { createModelFormula, createSession } from './workspace-model';
 

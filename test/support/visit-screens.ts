@@ -6,7 +6,7 @@ import type { Formula } from '@/shared/formulation/records/formula';
 
 /** Returns the path of each route in the directory, relative to it, so that new routes are visited too. */
 function listSubroutes(directory: string) {
-  return readdirSync(join(__dirname, '../src/app', directory)).map((fileName) =>
+  return readdirSync(join(__dirname, '../../src/app', directory)).map((fileName) =>
     fileName === 'index.tsx' ? '' : `/${parse(fileName).name}`,
   );
 }

@@ -1,4 +1,4 @@
-/** @jest-environment ./test/time-zone-environment.js */
+/** @jest-environment ./test/support/time-zone-environment.js */
 import { getMacerationStatus } from './maceration-status';
 
 declare function setTimeZone(timeZone: string): void;
