@@ -40,12 +40,13 @@ describe.each(FAULT_MODES)(
         let hasFaultFired = true;
         for (let operationIndex = 0; hasFaultFired; operationIndex += 1) {
           const { services, driver, point } = await setUpDamagedDatabase();
-          const recover = () => stage(services, point).then(() => launchWorkspace(services));
+          const recoverWorkspace = () =>
+            stage(services, point).then(() => launchWorkspace(services));
 
           driver.injectFault({ operationIndex, isPersistent });
-          await Promise.allSettled([recover()]);
+          await Promise.allSettled([recoverWorkspace()]);
           hasFaultFired = driver.clearFault();
-          const { database } = (await recover()).store.getState();
+          const { database } = (await recoverWorkspace()).store.getState();
 
           expect(selectRecordCount(database, 'formulas')).toBe(formulaCount);
           expect(listRestorePoints(driver)).toContainEqual(point);

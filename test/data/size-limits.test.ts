@@ -158,14 +158,14 @@ describe('more than 1,000,000 parts in a row', () => {
 
   test('is refused in an edit', async () => {
     const workspace = await createTestWorkspace(RECORDS);
-    const write = () => updateRowFields(workspace, 'blend', 'blend-0', { parts: 1_000_001 });
+    const writeRow = () => updateRowFields(workspace, 'blend', 'blend-0', { parts: 1_000_001 });
 
     await expectRefusal(workspace, write, '1000000');
   });
 
   test('is refused in an import', async () => {
     const workspace = await createTestWorkspace();
-    const write = () =>
+    const writeRow = () =>
       importRecords(workspace, { materials: [], inventory: [], formulas: [oversized] });
 
     await expectRefusal(workspace, write, '1000000');
@@ -189,7 +189,8 @@ describe('accords that reuse one another 300 times at each of 8 levels', () => {
 
   test('cannot gain a ninth level', async () => {
     const workspace = await createTestWorkspace({ formulas: [...formulas, accord] });
-    const write = () => swapRow(workspace, 'level-8', 'level-8-0', { accordFormulaId: 'accord' });
+    const writeRow = () =>
+      swapRow(workspace, 'level-8', 'level-8-0', { accordFormulaId: 'accord' });
 
     await expectRefusal(workspace, write, 'at most 8 deep');
   });

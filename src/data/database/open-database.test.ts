@@ -8,7 +8,7 @@ const iris = buildFormula('iris', [{ materialId: 'hedione' }]);
 
 async function prepareMigration(migration: string) {
   const { databaseDriver } = (await createTestWorkspace({ formulas: [iris] })).services;
-  const migrate = () =>
+  const runMigration = () =>
     openDatabase(databaseDriver, DATABASE_FILE_NAME, [...MIGRATIONS, migration]);
   return { databaseDriver, migrate };
 }
@@ -21,18 +21,18 @@ test('a migration that rebuilds a table keeps the rows that refer to it', async 
     ${createTableSql}
     INSERT INTO formulas SELECT * FROM previous_formulas;`);
 
-  expect(selectFormula(migrate(), 'iris')).toEqual(iris);
+  expect(selectFormula(runMigration(), 'iris')).toEqual(iris);
 });
 
 test('a migration that breaks a reference is rolled back', async () => {
   const { databaseDriver, migrate } = await prepareMigration('DELETE FROM formulas');
 
-  expect(migrate).toThrow('foreign_key_check failed');
+  expect(runMigration).toThrow('foreign_key_check failed');
   expect(selectFormula(openDatabase(databaseDriver), 'iris')).toEqual(iris);
 });
 
 test('foreign keys are enforced again after a migration', async () => {
   const { migrate } = await prepareMigration('CREATE TABLE clients (id TEXT)');
 
-  expect(migrate().getFirst('PRAGMA foreign_keys')).toEqual({ foreign_keys: 1 });
+  expect(runMigration().getFirst('PRAGMA foreign_keys')).toEqual({ foreign_keys: 1 });
 });

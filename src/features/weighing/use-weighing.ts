@@ -39,7 +39,7 @@ export interface Weighing {
   confirmPour(): void;
   saveStep(step: WeighingStep): void;
   undoStep(): void;
-  finish(): void;
+  finishBatch(): void;
 }
 
 /** `onAdvance` is called whenever another line or step is shown. */
@@ -54,7 +54,7 @@ export function useWeighing(record: BatchRecord, onAdvance: () => void): Weighin
       ? progress.queue[0]
       : progress.lines[draft.selectedLineIndex];
 
-  function advance(selectedLineIndex?: number): void {
+  function advanceToLine(selectedLineIndex?: number): void {
     setDraft({ ...EMPTY_DRAFT, selectedLineIndex });
     onAdvance();
   }
@@ -62,13 +62,13 @@ export function useWeighing(record: BatchRecord, onAdvance: () => void): Weighin
   function saveStep(step: WeighingStep): void {
     if (!runAction(recordWeighingStep, record.formulaId, step).isSaved) return;
     playHaptic();
-    advance();
+    advanceToLine();
   }
 
   function confirmPour(): void {
     if (!currentLine) return;
     const { isDone, lineIndex, remainingGrams } = currentLine;
-    if (!hasTypedAmount) return isDone ? advance() : saveStep(createPourStep(currentLine));
+    if (!hasTypedAmount) return isDone ? advanceToLine() : saveStep(createPourStep(currentLine));
     const result = parseNumberInput(draft.text, locale, typedGramsSchema);
     if (!result.isValid) return setDraft({ ...draft, error: result.message });
     if (remainingGrams === 0) saveStep({ type: 'pour', lineIndex, pouredGrams: result.value });
@@ -77,10 +77,10 @@ export function useWeighing(record: BatchRecord, onAdvance: () => void): Weighin
 
   function undoStep(): void {
     const undoneLineIndex = record.steps.at(-1)?.lineIndex;
-    if (runAction(undoWeighingStep, record.formulaId).isSaved) advance(undoneLineIndex);
+    if (runAction(undoWeighingStep, record.formulaId).isSaved) advanceToLine(undoneLineIndex);
   }
 
-  function finish(): void {
+  function finishBatch(): void {
     const result = runAction(finishWeighing, record.formulaId);
     if (!result.isSaved) return;
     playHaptic();
@@ -93,10 +93,10 @@ export function useWeighing(record: BatchRecord, onAdvance: () => void): Weighin
     draft,
     hasTypedAmount,
     changeText: (text) => setDraft({ ...draft, text, error: undefined }),
-    selectLine: advance,
+    selectLine: advanceToLine,
     confirmPour,
     saveStep,
     undoStep,
-    finish,
+    finishBatch,
   };
 }

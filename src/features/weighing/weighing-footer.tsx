@@ -32,8 +32,8 @@ export function WeighingFooter({ weighing }: { weighing: Weighing }): ReactEleme
 }
 
 function getPrimaryAction(weighing: Weighing): FooterAction {
-  const { currentLine, progress, hasTypedAmount, confirmPour, saveStep, finish } = weighing;
-  if (!currentLine) return { label: 'Finish weighing', icon: Check, onPress: finish };
+  const { currentLine, progress, hasTypedAmount, confirmPour, saveStep, finishBatch } = weighing;
+  if (!currentLine) return { label: 'Finish weighing', icon: Check, onPress: finishBatch };
   if (hasTypedAmount) return { label: 'Confirm amount', icon: Check, onPress: confirmPour };
   const { lineIndex, excessGrams } = currentLine;
   if (excessGrams > 0) {

@@ -11,7 +11,7 @@ const accord = buildFormula(
 );
 
 /** 10 g of concentrate. */
-function calculate(rows: Partial<FormulaItem>[]) {
+function calculateForRows(rows: Partial<FormulaItem>[]) {
   const fields = { partsBasis: 'weight', batchMode: 'mass', strengthPercent: 100 } as const;
   const formula = buildFormula('formula', rows, fields);
   return calculateBatch(buildComposition(formula, { formulas: [accord] }));
@@ -24,32 +24,34 @@ function createInventory(fields: Partial<InventoryEntry>) {
 const PRICED = createInventory({ price: { amount: 20, grams: 10 } });
 
 test('prices only the neat part of a dilution', () => {
-  const { lines } = calculate([{ materialId: 'hedione', dilutionPercent: 10 }]);
+  const { lines } = calculateForRows([{ materialId: 'hedione', dilutionPercent: 10 }]);
   expect(calculateCost(lines, PRICED).amount).toBeCloseTo(2);
 });
 
 test('prices a material through a diluted accord', () => {
-  const { lines } = calculate([{ accordFormulaId: 'accord', dilutionPercent: 20 }]);
+  const { lines } = calculateForRows([{ accordFormulaId: 'accord', dilutionPercent: 20 }]);
   expect(calculateCost(lines, PRICED).amount).toBeCloseTo(1);
 });
 
 test('lists an unpriced material once, however many rows bring it', () => {
-  const { lines } = calculate([{ accordFormulaId: 'accord' }, { materialId: 'linalool' }]);
+  const { lines } = calculateForRows([{ accordFormulaId: 'accord' }, { materialId: 'linalool' }]);
   expect(calculateCost(lines, PRICED).unpricedMaterials).toMatchObject([{ id: 'linalool' }]);
 });
 
 test('has no amount when no material has a price', () => {
-  expect(calculateCost(calculate([{ materialId: 'linalool' }]).lines, PRICED).amount).toBeNull();
+  expect(
+    calculateCost(calculateForRows([{ materialId: 'linalool' }]).lines, PRICED).amount,
+  ).toBeNull();
 });
 
 test('counts a price of zero as a price', () => {
   const inventory = createInventory({ price: { amount: 0, grams: 10 } });
-  const { lines } = calculate([{ materialId: 'hedione' }]);
+  const { lines } = calculateForRows([{ materialId: 'hedione' }]);
   expect(calculateCost(lines, inventory)).toEqual({ amount: 0, unpricedMaterials: [] });
 });
 
 test('needs no price for a solvent or a row of zero parts', () => {
-  const { lines } = calculate([
+  const { lines } = calculateForRows([
     { materialId: 'hedione' },
     { solvent: 'DPG' },
     { materialId: 'linalool', parts: 0 },
@@ -58,13 +60,13 @@ test('needs no price for a solvent or a row of zero parts', () => {
 });
 
 test('sums a material over its rows and accords to find a shortage', () => {
-  const batch = calculate([{ materialId: 'hedione' }, { accordFormulaId: 'accord' }]);
+  const batch = calculateForRows([{ materialId: 'hedione' }, { accordFormulaId: 'accord' }]);
   expect(findShortages(batch, createInventory({ stockGrams: 6 }))).toMatchObject([
     { material: { id: 'hedione' }, neededGrams: expect.closeTo(6.25), stockGrams: 6 },
   ]);
 });
 
 test.each([10, null])('finds no shortage of 10 g with a stock of %s', (stockGrams) => {
-  const batch = calculate([{ materialId: 'hedione' }]);
+  const batch = calculateForRows([{ materialId: 'hedione' }]);
   expect(findShortages(batch, createInventory({ stockGrams }))).toEqual([]);
 });

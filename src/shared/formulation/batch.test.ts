@@ -10,7 +10,7 @@ const materials = [
   buildMaterial('crystal', { physicalState: 'solid' }),
 ];
 
-function calculate(rows: Partial<FormulaItem>[], fields: Partial<Formula> = {}) {
+function calculateForRows(rows: Partial<FormulaItem>[], fields: Partial<Formula> = {}) {
   return calculateBatch(buildComposition(buildFormula('formula', rows, fields), { materials }));
 }
 
@@ -19,52 +19,63 @@ const closeTo = (...values: number[]) => values.map((value) => expect.closeTo(va
 const EQUAL_PARTS = [{ materialId: 'light' }, { materialId: 'heavy' }];
 
 test('fills a bottle to its grade by volume', () => {
-  const batch = calculate([{ materialId: 'plain' }]);
+  const batch = calculateForRows([{ materialId: 'plain' }]);
   expect([batch.concentrateGrams, batch.lines[0]?.drops, batch.carrierGrams]).toEqual(
     closeTo(8.1, 405, 32.8),
   );
 });
 
 test('weighs the carrier at its own specific gravity', () => {
-  expect(calculate([{ materialId: 'plain' }], { carrier: 'DPG' }).carrierGrams).toBeCloseTo(42.64);
+  expect(calculateForRows([{ materialId: 'plain' }], { carrier: 'DPG' }).carrierGrams).toBeCloseTo(
+    42.64,
+  );
 });
 
 test('weighs equal parts by volume in proportion to specific gravity', () => {
-  expect(getGrams(calculate(EQUAL_PARTS))).toEqual(closeTo(3.6, 5.4));
+  expect(getGrams(calculateForRows(EQUAL_PARTS))).toEqual(closeTo(3.6, 5.4));
 });
 
 test('weighs equal parts by weight equally, whatever their specific gravity', () => {
-  expect(getGrams(calculate(EQUAL_PARTS, { partsBasis: 'weight' }))).toEqual(closeTo(4.32, 4.32));
+  expect(getGrams(calculateForRows(EQUAL_PARTS, { partsBasis: 'weight' }))).toEqual(
+    closeTo(4.32, 4.32),
+  );
 });
 
 test('splits a finished mass by its strength', () => {
-  const batch = calculate(EQUAL_PARTS, { batchMode: 'mass', batchGrams: 2, strengthPercent: 10 });
+  const batch = calculateForRows(EQUAL_PARTS, {
+    batchMode: 'mass',
+    batchGrams: 2,
+    strengthPercent: 10,
+  });
   expect([...getGrams(batch), batch.carrierGrams]).toEqual(closeTo(0.08, 0.12, 1.8));
 });
 
 test.each<Partial<Formula>>([{ grade: 'Pure' }, { batchMode: 'mass', strengthPercent: 100 }])(
   'needs no carrier for %j',
   (fields) => {
-    expect(calculate(EQUAL_PARTS, fields).carrierGrams).toBe(0);
+    expect(calculateForRows(EQUAL_PARTS, fields).carrierGrams).toBe(0);
   },
 );
 
 test('leaves diluents and solvent rows out of the neat aromatics', () => {
-  const batch = calculate([{ materialId: 'plain', dilutionPercent: 10 }, { solvent: 'DPG' }], {
-    partsBasis: 'weight',
-    batchMode: 'mass',
-    strengthPercent: 20,
-  });
+  const batch = calculateForRows(
+    [{ materialId: 'plain', dilutionPercent: 10 }, { solvent: 'DPG' }],
+    {
+      partsBasis: 'weight',
+      batchMode: 'mass',
+      strengthPercent: 20,
+    },
+  );
   expect([batch.concentratePercent, batch.aromaticsPercent]).toEqual(closeTo(20, 1));
 });
 
 test('keeps the volume of a drop when a material is diluted', () => {
-  const batch = calculate([{ materialId: 'plain', dilutionPercent: 10, diluent: 'DPG' }]);
+  const batch = calculateForRows([{ materialId: 'plain', dilutionPercent: 10, diluent: 'DPG' }]);
   expect(batch.lines[0]?.drops).toBeCloseTo(405);
 });
 
 test('measures a solid in drops only once it is diluted', () => {
-  const batch = calculate([
+  const batch = calculateForRows([
     { materialId: 'crystal' },
     { materialId: 'crystal', dilutionPercent: 10 },
   ]);

@@ -10,7 +10,7 @@ import {
   wrapPhrase,
   type TextStyle,
 } from './page-style';
-import { paginate, type Band } from './paginate';
+import { paginateBands, type Band } from './paginate';
 import type { FormulaSheet, SheetText } from './sheet-model';
 
 const CONTENT_BOTTOM = A4_PAGE_SIZE.height - 56;
@@ -23,7 +23,7 @@ export function layOutSheet(sheet: FormulaSheet): PdfDocument {
   const blockBands = sheet.blocks.flatMap((block) =>
     block.kind === 'table' ? layOutTable(block) : layOutText(block),
   );
-  const pages = paginate([...layOutMasthead(sheet), ...blockBands], MARGIN, CONTENT_BOTTOM);
+  const pages = paginateBands([...layOutMasthead(sheet), ...blockBands], MARGIN, CONTENT_BOTTOM);
   return {
     title: sheet.title,
     pageSize: A4_PAGE_SIZE,

@@ -11,7 +11,7 @@ export interface Band {
 }
 
 /** Stacks `bands` between the `top` and the `bottom` of as many pages as they need. */
-export function paginate(bands: Band[], top: number, bottom: number): Shape[][] {
+export function paginateBands(bands: Band[], top: number, bottom: number): Shape[][] {
   const pages: Shape[][] = [];
   let shapes: Shape[] = [];
   let y = top;

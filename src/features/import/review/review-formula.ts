@@ -23,11 +23,11 @@ function findNewNameFault(
 ): string | undefined {
   if (mayBeTitle) return 'could be the title or a row';
   if (dilutionPercent < 100) return undefined;
-  const hasStrayNumber =
+  const hasAmbiguousNumber =
     BRACKETED_NUMBER_PATTERN.test(name) ||
     (EDGE_NUMBER_PATTERN.test(name) &&
       matchMaterial(name.replace(EDGE_NUMBER_PATTERN, '')).material);
-  return hasStrayNumber ? 'has a number that could be its dilution' : undefined;
+  return hasAmbiguousNumber ? 'has a number that could be its dilution' : undefined;
 }
 
 function reviewRow(draftRow: DraftRow, context: ReviewContext): ReviewRow {

@@ -30,7 +30,7 @@ interface EntryDialogProps {
 export function EntryDialog({ entry, session, onClose }: EntryDialogProps): ReactElement {
   const { store } = useWorkspace();
   const openRequest = useOpenRequest();
-  const { values, solvent, isDiluted, errors, change, submit } = useEntryForm(entry);
+  const { values, solvent, isDiluted, errors, changeValues, submitEntry } = useEntryForm(entry);
   const [chosenMaterial, setChosenMaterial] = useState<Material | null>();
   const row = 'fields' in entry ? undefined : entry;
   const match =
@@ -38,16 +38,16 @@ export function EntryDialog({ entry, session, onClose }: EntryDialogProps): Reac
   const material = chosenMaterial === undefined ? (match.material ?? null) : chosenMaterial;
 
   function applyEdit(edit: RowEdit): void {
-    session.decide((decisions) => editRows(decisions, [entry.key], edit));
+    session.updateDecisions((decisions) => editRows(decisions, [entry.key], edit));
     onClose();
   }
 
   function applyMatch(nextMaterial: Material | null): void {
-    session.decide((decisions) => chooseMaterial(decisions, match.nameKey, nextMaterial));
+    session.updateDecisions((decisions) => chooseMaterial(decisions, match.nameKey, nextMaterial));
   }
 
-  function save(): boolean {
-    const edit = submit();
+  function saveEntry(): boolean {
+    const edit = submitEntry();
     if (!edit) return false;
     if (chosenMaterial !== undefined) applyMatch(chosenMaterial);
     applyEdit(edit);
@@ -55,7 +55,7 @@ export function EntryDialog({ entry, session, onClose }: EntryDialogProps): Reac
   }
 
   function browseMaterials(): void {
-    if (!save()) return;
+    if (!saveEntry()) return;
     openRequest({
       kind: 'picker',
       title: 'Choose a match',
@@ -79,7 +79,9 @@ export function EntryDialog({ entry, session, onClose }: EntryDialogProps): Reac
           ? `${quoteText(entry.sourceText)} ${entry.fault}.`
           : `Read from ${quoteText(entry.sourceText)}`
       }
-      actions={[{ label: !row && entry.fault ? 'Import what was read' : 'Save', onPress: save }]}
+      actions={[
+        { label: !row && entry.fault ? 'Import what was read' : 'Save', onPress: saveEntry },
+      ]}
       onClose={onClose}
     >
       <Column gap="md">
@@ -111,7 +113,7 @@ export function EntryDialog({ entry, session, onClose }: EntryDialogProps): Reac
           value={values.name}
           error={errors.name}
           autoCorrect={false}
-          onChangeText={(name) => change({ name })}
+          onChangeText={(name) => changeValues({ name })}
         />
         {row && (
           <ListCard>
@@ -120,7 +122,7 @@ export function EntryDialog({ entry, session, onClose }: EntryDialogProps): Reac
               unit={row.unit}
               value={values.partsText}
               error={errors.parts}
-              onChangeText={(partsText) => change({ partsText })}
+              onChangeText={(partsText) => changeValues({ partsText })}
             />
             {!solvent && (
               <DecimalRow
@@ -128,7 +130,7 @@ export function EntryDialog({ entry, session, onClose }: EntryDialogProps): Reac
                 unit="%"
                 value={values.dilutionText}
                 error={errors.dilution}
-                onChangeText={(dilutionText) => change({ dilutionText })}
+                onChangeText={(dilutionText) => changeValues({ dilutionText })}
               />
             )}
             {!solvent && isDiluted && (
@@ -136,7 +138,7 @@ export function EntryDialog({ entry, session, onClose }: EntryDialogProps): Reac
                 title="Diluted in"
                 options={SOLVENT_OPTIONS}
                 value={values.diluent}
-                onChange={(diluent) => change({ diluent })}
+                onChange={(diluent) => changeValues({ diluent })}
               />
             )}
           </ListCard>
@@ -146,7 +148,7 @@ export function EntryDialog({ entry, session, onClose }: EntryDialogProps): Reac
             label="Tier"
             options={TIER_OPTIONS}
             value={values.tier ?? entry.tier}
-            onChange={(tier) => change({ tier })}
+            onChange={(tier) => changeValues({ tier })}
           />
         )}
         {!solvent && (

@@ -18,10 +18,11 @@ interface Question {
 
 function createQuestion(
   problem: QuestionProblem,
-  { decide, readAgain }: ReviewSession,
+  { updateDecisions, readAgain }: ReviewSession,
   formatter: NumberFormatter,
 ): Question {
-  const accept = (): void => decide((decisions) => acceptProblem(decisions, problem.key));
+  const acceptAsIs = (): void =>
+    updateDecisions((decisions) => acceptProblem(decisions, problem.key));
   switch (problem.kind) {
     case 'ambiguousNumber':
       return {
@@ -41,17 +42,18 @@ function createQuestion(
         answers: [
           {
             label: 'Yes, it is FCF',
-            apply: () => decide((decisions) => chooseMaterial(decisions, nameKey, material)),
+            apply: () =>
+              updateDecisions((decisions) => chooseMaterial(decisions, nameKey, material)),
           },
           {
             label: 'No, it is the expressed oil',
-            apply: () => decide((decisions) => chooseMaterial(decisions, nameKey, null)),
+            apply: () => updateDecisions((decisions) => chooseMaterial(decisions, nameKey, null)),
           },
         ],
       };
     }
     case 'mixedUnits': {
-      const keep = { label: 'Keep the numbers as parts', apply: accept };
+      const keep = { label: 'Keep the numbers as parts', apply: acceptAsIs };
       if (!problem.isConvertible) {
         return {
           message:
@@ -66,7 +68,8 @@ function createQuestion(
         answers: [
           {
             label: 'Convert to grams',
-            apply: () => decide((decisions) => editFormula(decisions, problem.formula.key, edit)),
+            apply: () =>
+              updateDecisions((decisions) => editFormula(decisions, problem.formula.key, edit)),
           },
           keep,
         ],
@@ -75,12 +78,12 @@ function createQuestion(
     case 'totalMismatch':
       return {
         message: `A row of “${problem.formula.name}” may be missing or mistyped. Tap a row to change its amount, or keep them as they are.`,
-        answers: [{ label: 'Keep the rows as they are', apply: accept }],
+        answers: [{ label: 'Keep the rows as they are', apply: acceptAsIs }],
       };
     case 'longNotes':
       return {
         message: `The notes of “${problem.formula.name}” don't fit. Its rows are not affected.`,
-        answers: [{ label: 'Keep the first 2,000 characters', apply: accept }],
+        answers: [{ label: 'Keep the first 2,000 characters', apply: acceptAsIs }],
       };
   }
 }

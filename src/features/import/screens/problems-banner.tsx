@@ -72,7 +72,9 @@ export function ProblemsBanner({
           label={`Keep ${formatter.formatCount(unreadKeys.length, 'unread line')} as notes`}
           variant="raised"
           onPress={() =>
-            session.decide((decisions) => editRows(decisions, unreadKeys, { disposal: 'note' }))
+            session.updateDecisions((decisions) =>
+              editRows(decisions, unreadKeys, { disposal: 'note' }),
+            )
           }
         />
       )}
@@ -81,7 +83,9 @@ export function ProblemsBanner({
           label={`Accept ${formatter.formatCount(readKeys.length, 'line')} as read`}
           variant="raised"
           onPress={() =>
-            session.decide((decisions) => editRows(decisions, readKeys, { isChecked: true }))
+            session.updateDecisions((decisions) =>
+              editRows(decisions, readKeys, { isChecked: true }),
+            )
           }
         />
       )}

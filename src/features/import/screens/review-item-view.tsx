@@ -59,7 +59,7 @@ function ItemContent({ item, session, onOpenDialog, onExpand }: ReviewItemViewPr
         <FormulaOptions
           formula={item.formula}
           onEdit={(edit) =>
-            session.decide((decisions) => editFormula(decisions, item.formula.key, edit))
+            session.updateDecisions((decisions) => editFormula(decisions, item.formula.key, edit))
           }
         />
       );

@@ -39,7 +39,7 @@ export function ReviewSummary({
   const hasBarePrices = materials.some(({ price }) => price && price.grams === undefined);
 
   function editOnlyFormula(edit: FormulaEdit): void {
-    if (formula) session.decide((decisions) => editFormula(decisions, formula.key, edit));
+    if (formula) session.updateDecisions((decisions) => editFormula(decisions, formula.key, edit));
   }
 
   return (
@@ -75,7 +75,7 @@ export function ReviewSummary({
               options={PRICED_GRAMS.map((value) => ({ value, label: `${formatNumber(value)} g` }))}
               value={session.context.decisions.pricedGrams}
               onChange={(pricedGrams) =>
-                session.decide((decisions) => ({ ...decisions, pricedGrams }))
+                session.updateDecisions((decisions) => ({ ...decisions, pricedGrams }))
               }
             />
           )}

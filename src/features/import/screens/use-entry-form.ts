@@ -26,9 +26,9 @@ interface EntryForm {
   solvent?: Solvent;
   isDiluted: boolean;
   errors: { name?: string; parts?: string; dilution?: string };
-  change(values: Partial<EntryValues>): void;
+  changeValues(values: Partial<EntryValues>): void;
   /** Returns the edit, or `undefined` after showing the errors. */
-  submit(): RowEdit | undefined;
+  submitEntry(): RowEdit | undefined;
 }
 
 export function useEntryForm(entry: ReviewRow | ReviewMaterial): EntryForm {
@@ -50,7 +50,7 @@ export function useEntryForm(entry: ReviewRow | ReviewMaterial): EntryForm {
   const dilution = parseField(values.dilutionText, dilutionPercentSchema);
   const solvent = values.name === entry.name ? entry.solvent : findSolvent(values.name);
 
-  function submit(): RowEdit | undefined {
+  function submitEntry(): RowEdit | undefined {
     setIsSubmitted(true);
     if (!name.isValid) return undefined;
     const edit: RowEdit = {
@@ -79,7 +79,7 @@ export function useEntryForm(entry: ReviewRow | ReviewMaterial): EntryForm {
     solvent,
     isDiluted: dilution.isValid && dilution.value < 100,
     errors: { name: getError(name), parts: getError(parts), dilution: getError(dilution) },
-    change: (changedValues) => setValues({ ...values, ...changedValues }),
-    submit,
+    changeValues: (changedValues) => setValues({ ...values, ...changedValues }),
+    submitEntry,
   };
 }

@@ -18,7 +18,7 @@ export interface ReviewSession {
   review: Review;
   context: ReviewContext;
   suggestMaterial: SuggestMaterial;
-  decide(update: (decisions: Decisions) => Decisions): void;
+  updateDecisions(update: (decisions: Decisions) => Decisions): void;
   readAgain(options: ReadingOptions): void;
 }
 
@@ -55,5 +55,5 @@ export function useReviewSession(
   const { draft } = reading;
   const context = { decisions, matchMaterial, defaultName: getDefaultFormulaName(fileName) };
   const review = buildReview(draft, context);
-  return { draft, review, context, suggestMaterial, decide: setDecisions, readAgain };
+  return { draft, review, context, suggestMaterial, updateDecisions: setDecisions, readAgain };
 }

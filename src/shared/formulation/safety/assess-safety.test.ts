@@ -12,7 +12,7 @@ const EUGENOL = 'IFRA_STD_035';
 const SAFROLE = 'IFRA_STD_179';
 const PROPERTY_OPTIONS = { seed: 5, numRuns: 150 };
 
-function assess(formula, { materials = [], formulas = [] } = {}) {
+function assessFormula(formula, { materials = [], formulas = [] } = {}) {
   const records = { materials: [...materials, ...SAFETY_MATERIALS], formulas };
   return assessSafety(buildComposition(formula, records), SAFETY_TABLES);
 }
@@ -22,7 +22,7 @@ function assessParts(partsByMaterialId, materials = []) {
     materialId,
     parts,
   }));
-  return assess(buildPerfume(rows), { materials });
+  return assessFormula(buildPerfume(rows), { materials });
 }
 
 const findLine = ({ lines }, id) => lines.find((line) => line.id === id);
@@ -40,7 +40,7 @@ describe('levels', () => {
   test('are by mass in a bottle of a formula by volume', () => {
     const formula = buildFormula('eugenol', [{ materialId: 'eugenol' }]);
     const expectedPercent = (8.1 / (8.1 + 32.8)) * 100;
-    expect(findLine(assess(formula), EUGENOL).levelPercent).toBeCloseTo(expectedPercent, 9);
+    expect(findLine(assessFormula(formula), EUGENOL).levelPercent).toBeCloseTo(expectedPercent, 9);
   });
 
   test('pass through dilutions and accords', () => {
@@ -48,7 +48,7 @@ describe('levels', () => {
       id: 'accord',
     });
     const formula = buildPerfume([{ accordFormulaId: 'accord', parts: 40, dilutionPercent: 50 }]);
-    const assessment = assess(formula, { formulas: [accord] });
+    const assessment = assessFormula(formula, { formulas: [accord] });
     expect(findLine(assessment, EUGENOL).levelPercent).toBeCloseTo(0.2, 9);
   });
 
@@ -140,11 +140,11 @@ describe('a custom material', () => {
 
   test.each(BUILT_IN_MATERIALS)('copied from $name has the same results', (builtIn) => {
     const copy = materialSchema.parse({ ...builtIn, id: 'copy', isCustom: true });
-    const serialize = (assessment) =>
+    const serializeAssessment = (assessment) =>
       JSON.stringify(assessment, (_key, value) => (value?.family ? value.name : value));
     for (const parts of [0.05, 60]) {
-      const expected = serialize(assessParts({ [builtIn.id]: parts }));
-      expect(serialize(assessParts({ copy: parts }, [copy]))).toBe(expected);
+      const expected = serializeAssessment(assessParts({ [builtIn.id]: parts }));
+      expect(serializeAssessment(assessParts({ copy: parts }, [copy]))).toBe(expected);
     }
   });
 });
@@ -180,8 +180,8 @@ test('expanding an accord into rows leaves the results unchanged', () => {
     const [accordRow] = buildComposition(formula, records).rows;
     const rows = [...expandAccord(accordRow, formula.partsBasis), ...formula.items.slice(1)];
     const expanded = { ...formula, items: buildFormula('expanded', rows).items };
-    expect(summarize(assess(expanded, records))).toEqual(
-      summarize(assess(formula, records), (value) => expect.closeTo(value, 2)),
+    expect(summarize(assessFormula(expanded, records))).toEqual(
+      summarize(assessFormula(formula, records), (value) => expect.closeTo(value, 2)),
     );
   });
   fc.assert(property, PROPERTY_OPTIONS);

@@ -15,24 +15,26 @@ function findExceededNames(...steps) {
   return findExceededLimits(progress, materialsById, SAFETY_TABLES).map(({ name }) => name);
 }
 
-const pour = (lineIndex, pouredGrams) => ({ type: 'pour', lineIndex, pouredGrams });
+const buildPourStep = (lineIndex, pouredGrams) => ({ type: 'pour', lineIndex, pouredGrams });
 
 test('ignores the rounding of a target to the milligram', () => {
-  expect(findExceededNames(pour(0, 0.251))).toEqual([]);
+  expect(findExceededNames(buildPourStep(0, 0.251))).toEqual([]);
 });
 
 test('finds a limit that an over-pour exceeds', () => {
-  expect(findExceededNames(pour(0, 0.3))).toEqual(['Eugenol']);
+  expect(findExceededNames(buildPourStep(0, 0.3))).toEqual(['Eugenol']);
 });
 
 test('finds none once the batch is scaled up', () => {
-  expect(findExceededNames(pour(0, 0.3), { type: 'scaleUp', lineIndex: 0 })).toEqual([]);
+  expect(findExceededNames(buildPourStep(0, 0.3), { type: 'scaleUp', lineIndex: 0 })).toEqual([]);
 });
 
 test('counts an under-pour as topped up', () => {
-  expect(findExceededNames(pour(2, 4))).toEqual([]);
+  expect(findExceededNames(buildPourStep(2, 4))).toEqual([]);
 });
 
 test('finds a limit that is exceeded because the carrier was kept short', () => {
-  expect(findExceededNames(pour(2, 4), { type: 'keep', lineIndex: 2 })).toEqual(['Eugenol']);
+  expect(findExceededNames(buildPourStep(2, 4), { type: 'keep', lineIndex: 2 })).toEqual([
+    'Eugenol',
+  ]);
 });

@@ -26,7 +26,7 @@ function matchesShare({ percent, tolerance }: Pair, fraction: number): boolean {
 }
 
 /** Bare numbers that add up to well over 100 are not percentages, so a lone one among them is suspect. */
-function hasStrayPercents(rows: RawRow[], amounts: (Amount | undefined)[]): boolean {
+function hasOutlierPercents(rows: RawRow[], amounts: (Amount | undefined)[]): boolean {
   const percentCount = rows.filter(({ amount }) => amount?.unit === '%').length;
   const bareCount = rows.filter(({ amount }) => amount && !amount.unit).length;
   return percentCount > 0 && bareCount > percentCount && sumAmounts(amounts) > MAX_PERCENT_SUM;
@@ -66,9 +66,9 @@ export function classifyPercents(
       { rowIndex, amount, neatAmount, percent, tolerance: Math.min(10 ** -decimalCount, 0.51) },
     ];
   });
-  const arePercentsStray = hasStrayPercents(rows, amounts);
+  const arePercentsOutliers = hasOutlierPercents(rows, amounts);
   const meanings = rows.map(({ amount }): PercentMeaning =>
-    arePercentsStray && amount?.unit === '%' ? 'amountOrDilution' : 'dilution',
+    arePercentsOutliers && amount?.unit === '%' ? 'amountOrDilution' : 'dilution',
   );
   if (pairs.length === 0) return meanings;
 

@@ -32,7 +32,7 @@ export function resolveAmounts(
   const [firstUnit] = units;
   const commonUnit = units.length > 1 && firstUnit ? UNITS[firstUnit].base : firstUnit;
 
-  function convert(quantity: RawQuantity | undefined, isTotal = false): Amount | undefined {
+  function convertQuantity(quantity: RawQuantity | undefined, isTotal = false): Amount | undefined {
     const value = quantity && parseNumber(quantity.text, separator);
     if (!quantity || value === undefined) return undefined;
     if (!quantity.unit || !commonUnit || quantity.unit === commonUnit)
@@ -44,7 +44,7 @@ export function resolveAmounts(
   }
 
   return {
-    amounts: rows.map(({ amount }) => convert(amount)),
-    statedTotal: convert(total, true)?.value,
+    amounts: rows.map(({ amount }) => convertQuantity(amount)),
+    statedTotal: convertQuantity(total, true)?.value,
   };
 }

@@ -83,8 +83,8 @@ function findHeader(text: string, delimiter: string): { index: number; score: nu
   const score = Math.max(0, ...scores);
   // A title row such as "Name, Green cologne" scores 1, so the first fuller header outranks it.
   const index = scores.findIndex((rowScore) => rowScore >= Math.min(score, 2));
-  const isLoneHeader = score === 1 && (rows[index] ?? []).filter(Boolean).length < 2;
-  return { index, score: isLoneHeader ? 0 : score };
+  const isSingleCell = score === 1 && (rows[index] ?? []).filter(Boolean).length < 2;
+  return { index, score: isSingleCell ? 0 : score };
 }
 
 /** Typed lines under a header, and space-aligned rows with a blank cell, are read line by line. */
