@@ -72,4 +72,9 @@ export const scenes: Scene[] = [
     prepare: (page) => switchOff(page, 'Tier targets', 'Ceilings'),
   },
   { name: 'balance-long', url: createBalanceUrl('long-1', 'stress') },
+  {
+    name: 'balance-more-changes',
+    url: createBalanceUrl('long-1', 'stress'),
+    prepare: (page) => page.getByText(/smaller changes$/).scrollIntoViewIfNeeded(),
+  },
 ];

@@ -27,7 +27,8 @@ export function formatFamilyCount(
   { formatCount }: NumberFormatter,
 ): string {
   const families = formatCount(familyCount, 'formula');
-  return trialCount > familyCount ? `${families}, ${formatCount(trialCount, 'trial')}` : families;
+  const trials = formatCount(trialCount, 'trial').replace(' ', '\u00A0');
+  return trialCount > familyCount ? `${families}, ${trials}` : families;
 }
 
 /** Names the first formulas in a sentence, and counts the rest. */
