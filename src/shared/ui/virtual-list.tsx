@@ -1,11 +1,13 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { useEffect, useState, type ReactElement, type Ref } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { SPACING } from '../theme/tokens';
 import { ScreenScrollView } from './screen';
 
 /** In points beyond the viewport. A keystroke renders every mounted row, so few are kept. */
 const DRAW_DISTANCE = 120;
+/** Until then only the visible items are mounted, so that a screen's first paint is early. */
+const DRAW_DISTANCE_DELAY_MS = 200;
 /** The default fills the first screen two items at a time, with a layout pass for each pair. */
 const FIRST_DRAW = { initialDrawBatchSize: 5 };
 const KEEP_SCROLL_OFFSET = { disabled: true };
@@ -14,9 +16,15 @@ const KEEP_SCROLL_OFFSET = { disabled: true };
 export function VirtualList<Item>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ): ReactElement {
+  const [drawDistance, setDrawDistance] = useState(0);
+  useEffect(() => {
+    const timeout = setTimeout(() => setDrawDistance(DRAW_DISTANCE), DRAW_DISTANCE_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+
   return (
     <FlashList
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={drawDistance}
       overrideProps={FIRST_DRAW}
       renderScrollComponent={ScreenScrollView}
       contentContainerStyle={styles.content}
