@@ -160,7 +160,7 @@ describe('more than 1,000,000 parts in a row', () => {
     const workspace = await createTestWorkspace(RECORDS);
     const writeRow = () => updateRowFields(workspace, 'blend', 'blend-0', { parts: 1_000_001 });
 
-    await expectRefusal(workspace, write, '1000000');
+    await expectRefusal(workspace, writeRow, '1000000');
   });
 
   test('is refused in an import', async () => {
@@ -168,7 +168,7 @@ describe('more than 1,000,000 parts in a row', () => {
     const writeRow = () =>
       importRecords(workspace, { materials: [], inventory: [], formulas: [oversized] });
 
-    await expectRefusal(workspace, write, '1000000');
+    await expectRefusal(workspace, writeRow, '1000000');
   });
 
   test('is refused in a backup', () => {
@@ -192,7 +192,7 @@ describe('accords that reuse one another 300 times at each of 8 levels', () => {
     const writeRow = () =>
       swapRow(workspace, 'level-8', 'level-8-0', { accordFormulaId: 'accord' });
 
-    await expectRefusal(workspace, write, 'at most 8 deep');
+    await expectRefusal(workspace, writeRow, 'at most 8 deep');
   });
 });
 

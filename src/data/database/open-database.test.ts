@@ -10,12 +10,12 @@ async function prepareMigration(migration: string) {
   const { databaseDriver } = (await createTestWorkspace({ formulas: [iris] })).services;
   const runMigration = () =>
     openDatabase(databaseDriver, DATABASE_FILE_NAME, [...MIGRATIONS, migration]);
-  return { databaseDriver, migrate };
+  return { databaseDriver, runMigration };
 }
 
 test('a migration that rebuilds a table keeps the rows that refer to it', async () => {
   const [createTableSql] = MIGRATIONS[0].match(/CREATE TABLE formulas [^;]+;/);
-  const { migrate } = await prepareMigration(`
+  const { runMigration } = await prepareMigration(`
     CREATE TABLE previous_formulas AS SELECT * FROM formulas;
     DROP TABLE formulas;
     ${createTableSql}
@@ -25,14 +25,14 @@ test('a migration that rebuilds a table keeps the rows that refer to it', async 
 });
 
 test('a migration that breaks a reference is rolled back', async () => {
-  const { databaseDriver, migrate } = await prepareMigration('DELETE FROM formulas');
+  const { databaseDriver, runMigration } = await prepareMigration('DELETE FROM formulas');
 
   expect(runMigration).toThrow('foreign_key_check failed');
   expect(selectFormula(openDatabase(databaseDriver), 'iris')).toEqual(iris);
 });
 
 test('foreign keys are enforced again after a migration', async () => {
-  const { migrate } = await prepareMigration('CREATE TABLE clients (id TEXT)');
+  const { runMigration } = await prepareMigration('CREATE TABLE clients (id TEXT)');
 
   expect(runMigration().getFirst('PRAGMA foreign_keys')).toEqual({ foreign_keys: 1 });
 });
