@@ -100,9 +100,10 @@ function* readSection<Value>(records: unknown[], section: Section<Value>): Steps
   for (let index = 0; index < records.length; index += 1) {
     const getLabel = (): string => section.getLabel(records[index], index);
     const value = parseBackupRecord(schema, records[index], getLabel);
-    const isRepeated = keys.add(section.getKey(value)).size === index;
-    const fault = isRepeated ? 'it is in the backup twice' : section.findFault?.(value);
+    const key = section.getKey(value);
+    const fault = keys.has(key) ? 'it is in the backup twice' : section.findFault?.(value);
     if (fault) throw new RefusalError(`${getLabel()}: ${fault}.`);
+    keys.add(key);
     values.push(value);
     section.onRead?.(value);
     if (index % RECORDS_PER_STEP === 0) yield index / records.length;

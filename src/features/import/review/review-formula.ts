@@ -5,7 +5,7 @@ import type { DraftFormula, DraftRow } from '../reading/draft';
 import { matchesTotal } from '../reading/resolve/resolve-amounts';
 import { CONVERTIBLE_UNITS, convertRowToGrams } from './convert-row-to-grams';
 import { resolveMatch, type ReviewContext } from './resolve-match';
-import type { ImportedRow, Problem, ReviewFormula, ReviewRow } from './review';
+import type { ImportedRow, Problem, ReviewFormula, ReviewMatch, ReviewRow } from './review';
 
 /** A label that the trial number already says, such as "v2". */
 export const NUMBERED_VERSION_PATTERN =
@@ -16,26 +16,32 @@ const BRACKETED_NUMBER_PATTERN = / ?[([]\d{1,2}(?:[.,]\d+)?[)\]]$/;
 /** A number starts the name, or a usual dilution ends it. The 50 of "Galaxolide 50" is a trade name's. */
 const EDGE_NUMBER_PATTERN = /^[\d.,]+ | (?:0[.,]\d+|1|2|5|10|20|25)$/;
 
-/** Returns why a name that matches no material may not be a new material's. */
-function findNewNameFault(
-  { name, mayBeTitle, dilutionPercent }: DraftRow,
-  { matchMaterial }: ReviewContext,
-): string | undefined {
-  if (mayBeTitle) return 'could be the title or a row';
-  if (dilutionPercent < 100) return undefined;
-  const hasAmbiguousNumber =
+/** Judges the name as written: a match that the user chooses does not say what its number means. */
+function hasAmbiguousNumber(row: DraftRow, { matchMaterial }: ReviewContext): boolean {
+  const { name, casNumber, solvent, dilutionPercent } = row;
+  if (solvent || dilutionPercent < 100) return false;
+  const hasNumber =
     BRACKETED_NUMBER_PATTERN.test(name) ||
     (EDGE_NUMBER_PATTERN.test(name) &&
-      matchMaterial(name.replace(EDGE_NUMBER_PATTERN, '')).material);
-  return hasAmbiguousNumber ? 'has a number that could be its dilution' : undefined;
+      matchMaterial(name.replace(EDGE_NUMBER_PATTERN, '')).material !== undefined);
+  return hasNumber && !matchMaterial(name, casNumber).material;
+}
+
+function findRowFault(
+  row: DraftRow,
+  match: ReviewMatch,
+  context: ReviewContext,
+): string | undefined {
+  if (row.fault) return row.fault;
+  if (row.mayBeTitle && !match.material && !row.solvent) return 'could be the title or a row';
+  return hasAmbiguousNumber(row, context) ? 'has a number that could be its dilution' : undefined;
 }
 
 function reviewRow(draftRow: DraftRow, context: ReviewContext): ReviewRow {
   const edit = context.decisions.rowEdits.get(draftRow.key);
   const row = edit ? { ...draftRow, ...edit } : draftRow;
   const match = resolveMatch(context, row.name, row.casNumber);
-  const isNewMaterial = !match.material && !row.solvent;
-  const fault = row.fault ?? (isNewMaterial ? findNewNameFault(row, context) : undefined);
+  const fault = findRowFault(row, match, context);
   // Listing the fields is several times faster than spreading `row`, over thousands of rows.
   return {
     key: row.key,
