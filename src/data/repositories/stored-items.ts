@@ -5,7 +5,7 @@ import {
 } from '@/shared/formulation/records/formula-item';
 
 // Rows are most of a database and of each of its restore points, so they are stored without
-// `formulaId` and without the fields that hold their default: 40% fewer bytes.
+// `formulaId` and without the fields that hold their default.
 
 /** Returns the JSON array for `formula_items.items`. */
 export function serializeItems(items: FormulaItem[]): string {

@@ -1,19 +1,13 @@
 import type { ReactElement } from 'react';
 import { ListCard } from './card';
 import { RadioRow } from './radio-row';
-import type { Option } from './segmented-control';
-
-export interface RadioListProps<Value> {
-  options: readonly Option<Value>[];
-  value: Value;
-  onChange(value: NoInfer<Value>): void;
-}
+import type { ChoiceProps } from './segmented-control';
 
 export function RadioList<Value extends string | number>({
   options,
   value,
   onChange,
-}: RadioListProps<Value>): ReactElement {
+}: ChoiceProps<Value>): ReactElement {
   return (
     <ListCard>
       {options.map((option) => (

@@ -12,8 +12,7 @@ export interface Option<Value> {
   detail?: string;
 }
 
-interface SegmentedControlProps<Value> {
-  label: string;
+export interface ChoiceProps<Value> {
   options: readonly Option<Value>[];
   value: Value;
   onChange(value: NoInfer<Value>): void;
@@ -24,7 +23,7 @@ export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
-}: SegmentedControlProps<Value>): ReactElement {
+}: ChoiceProps<Value> & { label: string }): ReactElement {
   const colors = useColors();
   return (
     <View

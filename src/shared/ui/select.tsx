@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { Dialog } from './dialog';
 import { ListRow } from './list-row';
-import { RadioList, type RadioListProps } from './radio-list';
+import { RadioList } from './radio-list';
+import type { ChoiceProps } from './segmented-control';
 
-interface SelectProps<Value> extends RadioListProps<Value> {
+interface SelectProps<Value> extends ChoiceProps<Value> {
   title: string;
 }
 
